@@ -1,0 +1,17 @@
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
+}
+
+export interface Files {
+  /** Opens the system file picker for any file type. Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Writes `text` to a cached file, replacing earlier exports, and opens the system share sheet. */
+  shareJsonFile(fileName: string, text: string): Promise<void>;
+  /** Opens the system share sheet with a PNG from `ViewCapture`. */
+  shareImage(uri: string): Promise<void>;
+  /** Removes the cached copies of exported, picked and captured files. */
+  clearCache(): Promise<void>;
+}
