@@ -1,0 +1,24 @@
+export type Script = 'latin' | 'hebrew' | 'cyrillic';
+
+const LETTER_PATTERN = /[a-zÀ-ÖØ-öø-ɏа-яёא-ת]/i;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Returns the script of the first Latin, Hebrew or Cyrillic letter, or null when `text` has none. */
+export function detectScript(text: string): Script | null {
+  const letter = LETTER_PATTERN.exec(text)?.[0];
+  if (!letter) return null;
+  if (letter >= 'א') return 'hebrew';
+  return letter >= 'Ё' ? 'cyrillic' : 'latin';
+}
+
+/** Removes the differences that a search ignores: case, accents, niqqud, cantillation, quotes and apostrophes. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\u05BE/g, ' ')
+    .replace(/[\u0300-\u036F\u0591-\u05C7׳״'"’‘“”]/g, '');
+}
