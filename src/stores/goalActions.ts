@@ -1,0 +1,44 @@
+import { addCategory, createBlankCategory, findCategoryByName } from '../domain/categories';
+import type { ChangeContext } from '../domain/changeContext';
+import type { DateKey } from '../domain/dates';
+import { toggleGoal } from '../domain/entries';
+import { addGoal, backdateGoals, deleteGoal, updateGoal, type GoalFields } from '../domain/goals';
+import type { Journal } from '../domain/schema';
+import type { JournalStore } from './journalStore';
+
+/** An existing category, or the name of one to create together with the goal. */
+export type CategoryChoice = { id: string } | { newName: string };
+export type GoalInput = Omit<GoalFields, 'categoryId'> & { category: CategoryChoice };
+
+export interface GoalActions {
+  /** Updates the goal `goalId`, or creates one when it is undefined. */
+  saveGoal(input: GoalInput, goalId?: string): void;
+  deleteGoal(goalId: string): void;
+  toggleGoal(date: DateKey, goalId: string): void;
+  backdateGoals(date: DateKey): void;
+}
+
+function resolveCategory(
+  journal: Journal,
+  choice: CategoryChoice,
+  context: ChangeContext,
+): { journal: Journal; categoryId: string } {
+  if ('id' in choice) return { journal, categoryId: choice.id };
+  const existingCategory = findCategoryByName(journal.categories, choice.newName);
+  if (existingCategory) return { journal, categoryId: existingCategory.id };
+  return addCategory(journal, { ...createBlankCategory(journal.categories), name: choice.newName }, context);
+}
+
+export function createGoalActions({ update }: JournalStore): GoalActions {
+  return {
+    saveGoal: ({ category, ...otherFields }, goalId) =>
+      update((currentJournal, context) => {
+        const { journal, categoryId } = resolveCategory(currentJournal, category, context);
+        const fields = { ...otherFields, categoryId };
+        return goalId === undefined ? addGoal(journal, fields, context) : updateGoal(journal, goalId, fields, context);
+      }),
+    deleteGoal: (goalId) => update((journal, context) => deleteGoal(journal, goalId, context)),
+    toggleGoal: (date, goalId) => update((journal, context) => toggleGoal(journal, date, goalId, context)),
+    backdateGoals: (date) => update((journal, context) => backdateGoals(journal, date, context)),
+  };
+}

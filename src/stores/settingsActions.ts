@@ -1,0 +1,16 @@
+import type { Language } from '../domain/language';
+import { localizeJournal } from '../domain/localizeJournal';
+import type { Settings } from '../domain/schema';
+import type { JournalStore } from './journalStore';
+
+export interface SettingsActions {
+  setLanguage(language: Language): void;
+  updateSettings(changes: Partial<Omit<Settings, 'language'>>): void;
+}
+
+export function createSettingsActions({ update }: JournalStore): SettingsActions {
+  return {
+    setLanguage: (language) => update((journal) => localizeJournal(journal, language)),
+    updateSettings: (changes) => update((journal) => ({ ...journal, settings: { ...journal.settings, ...changes } })),
+  };
+}
