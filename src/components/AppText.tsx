@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { detectScript } from '../domain/text';
+import { useLocale } from '../hooks/useLocale';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+import { getFontStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Relative to the layout direction, whatever the direction of the text. */
+  align?: 'start' | 'center' | 'end';
+};
+
+/** Font and writing direction follow the script of a string child, so a Hebrew title is right in any interface. */
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align = 'start',
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  const locale = useLocale();
+  const script = (typeof textProps.children === 'string' && detectScript(textProps.children)) || locale.script;
+  const writingDirection = script === 'hebrew' ? 'rtl' : 'ltr';
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[getFontStyle(variant, script), { color: colors[color], textAlign: align, writingDirection }, style]}
+    />
+  );
+}
+
+/** A run of text inside AppText. It inherits every style that it does not set. */
+export function TextSpan(props: TextProps): ReactNode {
+  return <Text {...props} />;
+}

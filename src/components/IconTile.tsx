@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CategoryColor } from '../domain/categoryStyle';
+import { radius } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { Icon, type IconName } from './Icon';
+
+const BACKGROUND_ALPHA_HEX = '24';
+
+interface IconTileProps {
+  icon: IconName;
+  color: CategoryColor;
+  size?: number;
+}
+
+export function IconTile({ icon, color, size = 36 }: IconTileProps): ReactNode {
+  const tint = useTheme().categoryColors[color];
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: tint + BACKGROUND_ALPHA_HEX }]}>
+      <Icon name={icon} size={Math.round(size * 0.53)} tint={tint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.tile, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getWeekday, WEEKDAYS, type DateKey } from '../domain/dates';
+import { getFirstDateOfMonth, listDatesOfMonth, type HebrewMonth } from '../domain/hebrewCalendar';
+import { useLocale } from '../hooks/useLocale';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+
+interface MonthGridProps {
+  month: HebrewMonth;
+  renderDay(date: DateKey, dayOfMonth: number): ReactNode;
+}
+
+/** Lays out a Hebrew month in weeks from Sunday to Shabbat. */
+export function MonthGrid({ month, renderDay }: MonthGridProps): ReactNode {
+  const { formatWeekday } = useLocale();
+  return (
+    <View style={styles.grid}>
+      {WEEKDAYS.map((weekday) => (
+        <View key={weekday} aria-hidden style={styles.cell}>
+          <AppText variant="caption" color="textSecondary">
+            {formatWeekday(weekday, 'narrow')}
+          </AppText>
+        </View>
+      ))}
+      {WEEKDAYS.slice(0, getWeekday(getFirstDateOfMonth(month))).map((weekday) => (
+        <View key={`blank-${weekday}`} style={styles.cell} />
+      ))}
+      {listDatesOfMonth(month).map((date, index) => (
+        <View key={date} style={styles.cell}>
+          {renderDay(date, index + 1)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  cell: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { SnackbarMessage } from '../../hooks/useOverlays';
+import { useTimedValue } from '../../hooks/useTimedValue';
+import { contentColumn, durationMs, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 84;
+
+export function Snackbar({ text, action, onActionPress }: SnackbarMessage & { onActionPress?(): void }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const visibility = useTimedValue(1, durationMs.normal, 0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: visibility.get(),
+    transform: [{ translateY: (1 - visibility.get()) * spacing.md }],
+  }));
+  useAnnouncement(text);
+  return (
+    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passive]}>
+      <Animated.View role="alert" style={[styles.snackbar, entranceStyle]}>
+        <AppText variant="label" color="background" style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => {
+              onActionPress?.();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" color="accentContainer" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
+  anchor: { ...contentColumn, position: 'absolute' },
+  passive: { pointerEvents: 'none' },
+  snackbar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.row,
+    backgroundColor: colors.textPrimary,
+    boxShadow: cardShadow,
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
