@@ -55,7 +55,11 @@ export function Button({
       onPress={onPress}
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[content]} /> : icon && <Icon name={icon} color={content} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[content]} />
+      ) : (
+        icon && <Icon name={icon} color={content} />
+      )}
       <AppText variant={isCompact ? 'label' : 'bodyStrong'} color={content} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -46,7 +46,11 @@ interface ChipGroupProps extends PropsWithChildren {
 export function ChipGroup({ label, isCentered, children }: ChipGroupProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role={label ? 'radiogroup' : undefined} aria-label={label} style={[styles.group, isCentered && styles.centered]}>
+    <View
+      role={label ? 'radiogroup' : undefined}
+      aria-label={label}
+      style={[styles.group, isCentered && styles.centered]}
+    >
       {children}
     </View>
   );

@@ -27,6 +27,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   }
 
   render(): ReactNode {
-    return this.state.hasError ? <CrashScreen onRetry={() => this.setState({ hasError: false })} /> : this.props.children;
+    return this.state.hasError ? (
+      <CrashScreen onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

@@ -81,7 +81,13 @@ interface RadioRowProps extends Omit<RowContentProps, 'trailing'> {
 }
 
 export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactNode {
-  const icon = <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={isSelected ? 'accent' : 'outline'} />;
+  const icon = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={26}
+      color={isSelected ? 'accent' : 'outline'}
+    />
+  );
   return (
     <Touchable
       role="radio"

@@ -14,6 +14,11 @@ export function PointsBadge({ points }: { points: number }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  badge: { paddingHorizontal: 9, paddingVertical: 3, borderRadius: radius.pill, backgroundColor: colors.pointsContainer },
+  badge: {
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.pointsContainer,
+  },
   text: { writingDirection: 'ltr' },
 }));

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use, useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScrollRef } from '../hooks/useScrollRef';
 import { contentColumn, spacing } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import { Header, type HeaderProps } from './Header';
@@ -35,7 +36,7 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
 }
 
 interface ScreenProps extends Omit<ScreenFrameProps, 'isScrolled'> {
-  scrollRef?: ComponentProps<typeof Animated.ScrollView>['ref'];
+  scrollRef?: ScrollRef;
 }
 
 /** A screen that scrolls its children in one column. */

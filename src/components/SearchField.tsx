@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     borderRadius: radius.pill,
   },
-  input: { flex: 1, minHeight: 48, marginEnd: 0 },
+  input: { flex: 1, minHeight: 48 },
 });

@@ -13,7 +13,9 @@ export function useTryAction(): (action: () => void) => boolean {
       return true;
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      showSnackbar({ text: t(`errors.${error.code}`, { goalLimit: MAX_GOAL_COUNT, categoryLimit: MAX_CATEGORY_COUNT }) });
+      showSnackbar({
+        text: t(`errors.${error.code}`, { goalLimit: MAX_GOAL_COUNT, categoryLimit: MAX_CATEGORY_COUNT }),
+      });
       return false;
     }
   };

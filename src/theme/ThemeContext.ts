@@ -12,7 +12,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the styles for the current theme. They are built once per theme. */
-export function createThemedStyles<const Styles extends NamedStyles>(buildStyles: (theme: Theme) => Styles): () => Styles {
+export function createThemedStyles<const Styles extends NamedStyles>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
   const getStyles = memoizeByReference((theme: Theme) => StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
     return getStyles(useTheme());

@@ -46,7 +46,12 @@ export function Sheet({ title, picture, footer, children }: SheetProps): ReactNo
       >
         <View style={picture ? styles.centeredHeading : styles.headingRow}>
           {picture}
-          <AppText role="heading" variant="section" align={picture ? 'center' : 'start'} style={!picture && styles.title}>
+          <AppText
+            role="heading"
+            variant="section"
+            align={picture ? 'center' : 'start'}
+            style={!picture && styles.title}
+          >
             {title}
           </AppText>
           {!picture && <IconButton icon="close" variant="muted" label={t('common.close')} onPress={dismiss} />}

@@ -1,0 +1,6 @@
+export const backup = {
+  title: 'Backup',
+  erase: {
+    title: 'Delete all data',
+  },
+};

@@ -1,0 +1,3 @@
+export const focus = {
+  title: 'Monthly focus',
+};

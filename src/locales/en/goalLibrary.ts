@@ -1,0 +1,3 @@
+export const goalLibrary = {
+  title: 'Goal library',
+};

@@ -1,0 +1,3 @@
+export const inspiration = {
+  title: 'Daily inspiration',
+};

@@ -1,0 +1,3 @@
+export const sos = {
+  title: 'A hard moment',
+};

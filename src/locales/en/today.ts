@@ -1,0 +1,50 @@
+export const today = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+    night: 'Good night',
+  },
+  pointsToday: 'today',
+  pointsThatDay: 'that day',
+  pointsInTotal: 'in total',
+  streak_one: 'day streak',
+  streak_other: 'day streak',
+  shortPoints: '{{points, number}} pts',
+  encouragement: {
+    start: 'A new page. Begin with one.',
+    remaining_one: 'One more. Almost there.',
+    remaining_other: '{{count}} more. One step at a time.',
+    complete: 'A full day. Yasher koach!',
+  },
+  addGoal: 'Add goal',
+  browseLibrary: 'Browse library',
+  editGoal: 'Edit goal',
+  removedGoal: '{{title}} (removed)',
+  empty: {
+    title: 'No goals yet',
+    message: 'Choose one small thing you can do today. You can change it at any time.',
+  },
+  unscheduled: {
+    title: 'Nothing planned',
+    message: 'None of your goals falls on this day.',
+  },
+  draft: {
+    title: 'A goal is waiting to be saved',
+    resume: 'Continue editing',
+  },
+  pastDay: {
+    title: 'You are correcting a past day',
+    backToToday: 'Back to today',
+    next: 'Next: {{day}}',
+  },
+  beforeGoals: {
+    title: 'Before your goals began',
+    message: 'Your goals were added after this day. If you already kept them, start them from here.',
+    laterCount_one: '{{count}} goal was added after this day.',
+    laterCount_other: '{{count}} goals were added after this day.',
+    start: 'Start from this day',
+  },
+  strip: 'Days you can correct',
+  shareDay: 'Share the day',
+};

@@ -1,0 +1,27 @@
+import type { Translation } from '../types';
+
+export const goalEditor: Translation<'es'>['goalEditor'] = {
+  newTitle: 'Nueva meta',
+  editTitle: 'Editar meta',
+  titleLabel: 'Título',
+  titlePlaceholder: 'Estudiar una mishná',
+  titleRequired: 'Ponle un título a la meta',
+  category: 'Categoría',
+  points: 'Puntos',
+  pointsRange: 'Escribe un número entero del 1 al 100',
+  decreasePoints: 'Un punto menos',
+  increasePoints: 'Un punto más',
+  days: 'Días',
+  daysRequired: 'Elige al menos un día',
+  everyDay: 'Cada día',
+  sundayToFriday: 'Dom–Vie',
+  active: 'Activa',
+  activeHint: 'Desactívala para pausarla sin perder su historial',
+  statistics: 'Estadísticas de la meta',
+  save: 'Guardar meta',
+  savedForOtherDays: 'Guardada. Aparecerá en sus días.',
+  savedInactive: 'Guardada. Está en Metas y categorías.',
+  delete: 'Eliminar meta',
+  deleteTitle: '¿Eliminar esta meta?',
+  deleteMessage: 'Los días pasados conservan sus puntos y la muestran como eliminada.',
+};

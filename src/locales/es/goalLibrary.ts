@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const goalLibrary: Translation<'es'>['goalLibrary'] = {
+  title: 'Catálogo de metas',
+};

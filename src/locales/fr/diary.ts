@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const diary: Translation<'fr'>['diary'] = {
+  history: 'Historique',
+};

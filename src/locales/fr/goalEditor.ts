@@ -1,0 +1,27 @@
+import type { Translation } from '../types';
+
+export const goalEditor: Translation<'fr'>['goalEditor'] = {
+  newTitle: 'Nouvel objectif',
+  editTitle: 'Modifier l’objectif',
+  titleLabel: 'Titre',
+  titlePlaceholder: 'Étudier une michna',
+  titleRequired: 'Donnez un titre à l’objectif',
+  category: 'Catégorie',
+  points: 'Points',
+  pointsRange: 'Saisissez un nombre entier de 1 à 100',
+  decreasePoints: 'Un point de moins',
+  increasePoints: 'Un point de plus',
+  days: 'Jours',
+  daysRequired: 'Choisissez au moins un jour',
+  everyDay: 'Chaque jour',
+  sundayToFriday: 'Dim–Ven',
+  active: 'Actif',
+  activeHint: 'Désactivez-le pour faire une pause sans perdre l’historique',
+  statistics: 'Statistiques de l’objectif',
+  save: 'Enregistrer l’objectif',
+  savedForOtherDays: 'Enregistré. Il apparaîtra les jours choisis.',
+  savedInactive: 'Enregistré. Il attend dans Objectifs et catégories.',
+  delete: 'Supprimer l’objectif',
+  deleteTitle: 'Supprimer cet objectif ?',
+  deleteMessage: 'Les jours passés gardent ses points et l’indiquent comme supprimé.',
+};

@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const reminders: Translation<'fr'>['reminders'] = {
+  title: 'Rappels de prière',
+};

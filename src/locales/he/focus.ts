@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const focus: Translation<'he'>['focus'] = {
+  title: 'המיקוד החודשי',
+};

@@ -1,0 +1,27 @@
+import type { Translation } from '../types';
+
+export const goalEditor: Translation<'he'>['goalEditor'] = {
+  newTitle: 'יעד חדש',
+  editTitle: 'עריכת יעד',
+  titleLabel: 'שם היעד',
+  titlePlaceholder: 'לימוד משנה אחת',
+  titleRequired: 'יש לתת ליעד שם',
+  category: 'קטגוריה',
+  points: 'נקודות',
+  pointsRange: 'יש להזין מספר שלם בין 1 ל־100',
+  decreasePoints: 'נקודה אחת פחות',
+  increasePoints: 'נקודה אחת יותר',
+  days: 'ימים',
+  daysRequired: 'יש לבחור לפחות יום אחד',
+  everyDay: 'כל יום',
+  sundayToFriday: 'ימי חול',
+  active: 'פעיל',
+  activeHint: 'כיבוי משהה את היעד ושומר את ההיסטוריה',
+  statistics: 'נתוני היעד',
+  save: 'שמירת היעד',
+  savedForOtherDays: 'היעד נשמר ויופיע בימים שנבחרו.',
+  savedInactive: 'היעד נשמר וממתין ביעדים וקטגוריות.',
+  delete: 'מחיקת היעד',
+  deleteTitle: 'למחוק את היעד?',
+  deleteMessage: 'הנקודות מימים קודמים נשמרות, והיעד יסומן בהם כיעד שהוסר.',
+};

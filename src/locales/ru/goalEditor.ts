@@ -1,0 +1,27 @@
+import type { Translation } from '../types';
+
+export const goalEditor: Translation<'ru'>['goalEditor'] = {
+  newTitle: 'Новая цель',
+  editTitle: 'Изменить цель',
+  titleLabel: 'Название',
+  titlePlaceholder: 'Выучить одну мишну',
+  titleRequired: 'Введите название цели',
+  category: 'Категория',
+  points: 'Баллы',
+  pointsRange: 'Введите целое число от 1 до 100',
+  decreasePoints: 'На балл меньше',
+  increasePoints: 'На балл больше',
+  days: 'Дни',
+  daysRequired: 'Выберите хотя бы один день',
+  everyDay: 'Каждый день',
+  sundayToFriday: 'Вс–Пт',
+  active: 'Активна',
+  activeHint: 'Выключите, чтобы сделать паузу и сохранить историю',
+  statistics: 'Статистика цели',
+  save: 'Сохранить цель',
+  savedForOtherDays: 'Сохранено. Цель появится в свои дни.',
+  savedInactive: 'Сохранено. Цель ждёт в разделе «Цели и категории».',
+  delete: 'Удалить цель',
+  deleteTitle: 'Удалить эту цель?',
+  deleteMessage: 'В прошедших днях баллы сохранятся, а цель будет помечена как удалённая.',
+};

@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const goalLibrary: Translation<'ru'>['goalLibrary'] = {
+  title: 'Готовые цели',
+};

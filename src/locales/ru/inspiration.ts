@@ -1,0 +1,5 @@
+import type { Translation } from '../types';
+
+export const inspiration: Translation<'ru'>['inspiration'] = {
+  title: 'Мысль дня',
+};
