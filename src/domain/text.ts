@@ -1,9 +1,16 @@
 export type Script = 'latin' | 'hebrew' | 'cyrillic';
+export type TextError = 'empty' | 'tooLong';
 
 const LETTER_PATTERN = /[a-zÀ-ÖØ-öø-ɏа-яёא-ת]/i;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+export function validateRequiredText(text: string, maxLength: number): TextError | null {
+  const length = countCodePoints(text.trim());
+  if (length === 0) return 'empty';
+  return length > maxLength ? 'tooLong' : null;
 }
 
 /** Returns the script of the first Latin, Hebrew or Cyrillic letter, or null when `text` has none. */

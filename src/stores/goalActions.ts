@@ -2,13 +2,10 @@ import { addCategory, createBlankCategory, findCategoryByName } from '../domain/
 import type { ChangeContext } from '../domain/changeContext';
 import type { DateKey } from '../domain/dates';
 import { toggleGoal } from '../domain/entries';
-import { addGoal, backdateGoals, deleteGoal, updateGoal, type GoalFields } from '../domain/goals';
+import type { CategoryChoice, GoalInput } from '../domain/goalForm';
+import { addGoal, backdateGoals, deleteGoal, updateGoal } from '../domain/goals';
 import type { Journal } from '../domain/schema';
 import type { JournalStore } from './journalStore';
-
-/** An existing category, or the name of one to create together with the goal. */
-export type CategoryChoice = { id: string } | { newName: string };
-export type GoalInput = Omit<GoalFields, 'categoryId'> & { category: CategoryChoice };
 
 export interface GoalActions {
   /** Updates the goal `goalId`, or creates one when it is undefined. */

@@ -1,0 +1,140 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
+import { SwitchRow } from '../../components/ListRow';
+import { useConfirm } from '../../components/overlays/useConfirm';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { getWeekday } from '../../domain/dates';
+import { createGoalForm, toGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goalForm';
+import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
+import { findLiveRow } from '../../domain/rows';
+import { useJournal } from '../../hooks/useJournal';
+import { useScrollRef } from '../../hooks/useScrollRef';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useStores } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { useTryAction } from '../../hooks/useTryAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { CategoryField } from './CategoryField';
+import { PointsField } from './PointsField';
+import { translateGoalFormErrors } from './translateGoalFormErrors';
+import { useGoalDraft } from './useGoalDraft';
+import { WeekdaysField } from './WeekdaysField';
+
+export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'>): ReactNode {
+  const { goalId, categoryId } = route.params ?? {};
+  const { t } = useTranslation();
+  const { goals, services } = useStores();
+  const { showSnackbar } = useOverlays();
+  const tryAction = useTryAction();
+  const confirm = useConfirm();
+  const today = useToday();
+  const scrollRef = useScrollRef();
+  const goal = useJournal((journal) => findLiveRow(journal.goals, goalId));
+  const categories = useJournal((journal) => journal.categories);
+  const [initialForm] = useState(() => (goal ? toGoalForm(goal) : createGoalForm(categories, categoryId)));
+  const [draft, setDraft] = useGoalDraft(goalId);
+  const [form, setForm] = useState(draft ?? initialForm);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isSaved = useRef(false);
+  const leaveScreen = useLeaveGuard(draft !== undefined, () => setDraft(undefined));
+  const errors = validateGoalForm(form);
+  const messages = translateGoalFormErrors(t, isSubmitted ? errors : {});
+
+  function updateForm(changes: Partial<GoalForm>): void {
+    const nextForm = { ...form, ...changes };
+    setForm(nextForm);
+    setDraft(JSON.stringify(nextForm) === JSON.stringify(initialForm) ? undefined : nextForm);
+  }
+
+  function saveGoal(): void {
+    // The button stays on screen during the closing transition, so a second tap must not add a second goal.
+    if (isSaved.current) return;
+    setIsSubmitted(true);
+    if (Object.keys(errors).length > 0) {
+      services.haptics.play('error');
+      if (errors.title || errors.category) scrollRef.current?.scrollTo({ y: 0 });
+      return;
+    }
+    if (!tryAction(() => goals.saveGoal(toGoalInput(form), goalId))) return;
+    isSaved.current = true;
+    if (!form.active) showSnackbar({ text: t('goalEditor.savedInactive') });
+    else if (!form.weekdays.includes(getWeekday(today))) showSnackbar({ text: t('goalEditor.savedForOtherDays') });
+    leaveScreen();
+  }
+
+  async function deleteGoal(deletedGoalId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      icon: 'trash',
+      title: t('goalEditor.deleteTitle'),
+      message: t('goalEditor.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && tryAction(() => goals.deleteGoal(deletedGoalId))) leaveScreen();
+  }
+
+  return (
+    <Screen
+      title={goalId ? t('goalEditor.editTitle') : t('goalEditor.newTitle')}
+      onBack={navigation.goBack}
+      scrollRef={scrollRef}
+      actions={
+        goalId && (
+          <IconButton
+            icon="stats-chart-outline"
+            label={t('goalEditor.statistics')}
+            onPress={() => navigation.navigate('GoalDetail', { goalId })}
+          />
+        )
+      }
+      footer={<Button label={t('goalEditor.save')} onPress={saveGoal} />}
+    >
+      <TextField
+        label={t('goalEditor.titleLabel')}
+        placeholder={t('goalEditor.titlePlaceholder')}
+        variant="cardTitle"
+        autoFocus={goalId === undefined}
+        value={form.title}
+        maxCodePoints={MAX_GOAL_TITLE_LENGTH}
+        error={messages.title}
+        onChangeText={(title) => updateForm({ title })}
+      />
+      <CategoryField
+        value={form.category}
+        error={messages.category}
+        onChange={(category) => updateForm({ category })}
+      />
+      <PointsField
+        value={form.pointsText}
+        error={messages.points}
+        onChange={(pointsText) => updateForm({ pointsText })}
+      />
+      <WeekdaysField
+        value={form.weekdays}
+        error={messages.weekdays}
+        onChange={(weekdays) => updateForm({ weekdays })}
+      />
+      <ListCard>
+        <SwitchRow
+          title={t('goalEditor.active')}
+          subtitle={t('goalEditor.activeHint')}
+          isOn={form.active}
+          onChange={(active) => updateForm({ active })}
+        />
+      </ListCard>
+      {goalId && (
+        <Button
+          variant="dangerSecondary"
+          icon="trash-outline"
+          label={t('goalEditor.delete')}
+          onPress={() => deleteGoal(goalId)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export interface FieldProps<Value> {
+  value: Value;
+  error: string | undefined;
+  onChange(value: Value): void;
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { NightScreen } from '../../components/NightScreen';
+import { TextField } from '../../components/TextField';
+import { createGoalForm, toGoalInput, validateGoalForm } from '../../domain/goalForm';
+import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
+import { useJournal } from '../../hooks/useJournal';
+import { useStores } from '../../hooks/useStores';
+import { useTryAction } from '../../hooks/useTryAction';
+import { CategoryField } from '../goalEditor/CategoryField';
+import { translateGoalFormErrors } from '../goalEditor/translateGoalFormErrors';
+import { StarterPackages } from '../goalLibrary/StarterPackages';
+
+export function FirstGoalStep({ onBack }: { onBack(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { goals, settings } = useStores();
+  const tryAction = useTryAction();
+  const categories = useJournal((journal) => journal.categories);
+  const hasGoals = useJournal((journal) => journal.goals.length > 0);
+  const [form, setForm] = useState(() => createGoalForm(categories));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const hasOwnGoal = form.title.trim() !== '';
+  const errors = hasOwnGoal ? validateGoalForm(form) : {};
+  const messages = translateGoalFormErrors(t, isSubmitted ? errors : {});
+
+  function finishOnboarding(): void {
+    setIsSubmitted(true);
+    if (Object.keys(errors).length > 0) return;
+    if (hasOwnGoal && !tryAction(() => goals.saveGoal(toGoalInput(form)))) return;
+    settings.updateSettings({ onboardingDone: true });
+  }
+
+  return (
+    <NightScreen
+      onBack={onBack}
+      dawnOpacity={0.6}
+      footer={
+        <Button
+          variant={hasOwnGoal || hasGoals ? 'primary' : 'secondary'}
+          label={hasOwnGoal || hasGoals ? t('common.continue') : t('onboarding.skip')}
+          onPress={finishOnboarding}
+        />
+      }
+    >
+      <AppText role="heading" variant="title" align="center">
+        {t('onboarding.firstGoalTitle')}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {t('onboarding.firstGoalMessage')}
+      </AppText>
+      <TextField
+        label={t('onboarding.ownGoal')}
+        placeholder={t('goalEditor.titlePlaceholder')}
+        value={form.title}
+        maxCodePoints={MAX_GOAL_TITLE_LENGTH}
+        error={messages.title}
+        onChangeText={(title) => setForm({ ...form, title })}
+      />
+      {hasOwnGoal && (
+        <CategoryField
+          value={form.category}
+          error={messages.category}
+          onChange={(category) => setForm({ ...form, category })}
+        />
+      )}
+      <StarterPackages />
+    </NightScreen>
+  );
+}

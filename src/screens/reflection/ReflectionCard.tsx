@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ReflectionCard(_props: { date: string }): ReactNode {
+  return null;
+}

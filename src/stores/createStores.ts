@@ -1,0 +1,62 @@
+import type { Services } from '../services/services';
+import type { Unsubscribe } from '../services/types';
+import { createDatabase } from '../storage/database';
+import { createCategoryActions, type CategoryActions } from './categoryActions';
+import { createDraftStore, type DraftStore } from './draftStore';
+import { eraseAllData } from './eraseAllData';
+import { createGoalActions, type GoalActions } from './goalActions';
+import { createJournalStore, type JournalStore } from './journalStore';
+import { createLibraryStores, type LibraryStores } from './library/libraryStores';
+import { createLockStore, type LockStore } from './lockStore';
+import { createReminderStore, type ReminderStore } from './reminderStore';
+import { createSettingsActions, type SettingsActions } from './settingsActions';
+import { createTimeStore, type TimeStore } from './timeStore';
+
+export interface Stores {
+  services: Services;
+  journal: JournalStore;
+  time: TimeStore;
+  drafts: DraftStore;
+  library: LibraryStores;
+  lock: LockStore;
+  reminders: ReminderStore;
+  categories: CategoryActions;
+  goals: GoalActions;
+  settings: SettingsActions;
+  eraseAllData(): Promise<void>;
+  /** Loads the stored data and subscribes to the device. */
+  start(): Unsubscribe;
+}
+
+export function createStores(services: Services): Stores {
+  const database = createDatabase(services.storage, () => services.crypto.createUuid());
+  const journal = createJournalStore(services, database);
+  const dependencies = { services, database, journal };
+  const time = createTimeStore(services);
+  const drafts = createDraftStore();
+  const library = createLibraryStores(dependencies);
+  const lock = createLockStore(dependencies);
+  const reminders = createReminderStore(dependencies);
+  const dataOwners = { ...dependencies, drafts, library, lock, reminders };
+
+  function start(): Unsubscribe {
+    const subscriptions = [time.start(), lock.start(), reminders.start(), library.start()];
+    void journal.load();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return {
+    services,
+    journal,
+    time,
+    drafts,
+    library,
+    lock,
+    reminders,
+    categories: createCategoryActions(journal),
+    goals: createGoalActions(journal),
+    settings: createSettingsActions(journal),
+    eraseAllData: () => eraseAllData(dataOwners),
+    start,
+  };
+}
