@@ -1,0 +1,42 @@
+import type { Crypto } from '../../src/services/crypto';
+import type { Services } from '../../src/services/services';
+import type { Unsubscribe } from '../../src/services/types';
+import type { DevControls } from '../controls/devControls';
+import { createFakeBiometrics } from './fakeBiometrics';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createMemoryStorage, enforceAndroidValueLimit, toSecureStorage } from './fakeStorage';
+
+export interface FakeServices extends Services {
+  files: FakeFiles;
+}
+
+function doNothing(): void {}
+
+function subscribeToNothing(): Unsubscribe {
+  return doNothing;
+}
+
+/** In-memory services that run anywhere. Their events come from `applyDevControls`. */
+export function createFakeServices(crypto: Crypto, _controls: DevControls): FakeServices {
+  return {
+    appState: { subscribe: subscribeToNothing },
+    biometrics: createFakeBiometrics(null, true),
+    clock: {
+      now: () => new Date(),
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      subscribe: subscribeToNothing,
+    },
+    connectivity: { isOnline: async () => true, subscribe: subscribeToNothing },
+    crypto,
+    deviceLocale: { getLanguageTags: () => ['en-US'] },
+    files: createFakeFiles(),
+    haptics: { play: doNothing },
+    http: { get: ({ url }) => Promise.reject(new Error(`fake services have no network, requested ${url}`)) },
+    screenPrivacy: { setProtected: async () => doNothing() },
+    secureStorage: toSecureStorage(createMemoryStorage()),
+    splashScreen: { hide: doNothing },
+    storage: enforceAndroidValueLimit(createMemoryStorage()),
+    viewCapture: { capturePng: async () => 'file:///cache/capture.png' },
+    sefariaApiKey: null,
+  };
+}
