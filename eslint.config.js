@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'bench/ui/**', 'playwright.config.ts'];
 
 const restrictedImports = {
   dev: { group: ['**/dev/**', '**/test/**'], message: 'Production code must not import dev tooling.' },

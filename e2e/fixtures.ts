@@ -1,0 +1,35 @@
+import { test as base, expect } from '@playwright/test';
+import type { Language } from '../src/domain/language';
+import { AppDriver } from './AppDriver';
+
+export interface AppOptions {
+  language: Language;
+  textScale: number;
+  /** Where `app.inspect` saves screenshots. Without it, `app.inspect` runs the accessibility checks. */
+  screenshotDirectory: string | undefined;
+}
+
+export const test = base.extend<AppOptions & { app: AppDriver }>({
+  language: ['en', { option: true }],
+  textScale: [1, { option: true }],
+  screenshotDirectory: [undefined, { option: true }],
+  app: async ({ page, baseURL, language, textScale, screenshotDirectory }, runTest) => {
+    const externalUrls: string[] = [];
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        externalUrls.push(route.request().url());
+        return route.abort();
+      },
+    );
+
+    await runTest(new AppDriver(page, { language, textScale, screenshotDirectory }));
+
+    expect(externalUrls, 'requests that left the origin of the preview').toEqual([]);
+    expect(pageErrors, 'uncaught errors').toEqual([]);
+  },
+});
+
+export { expect };
