@@ -1,7 +1,13 @@
+import { unlockAchievements } from './achievements';
 import type { ChangeContext } from './changeContext';
+import { toDateKey } from './dates';
+import { syncFocusGoals } from './focus/focusGoals';
 import type { Journal } from './schema';
 
-/** Applies the consequences of a change. Runs after every update, load and import, and returns `journal` when there are none. */
-export function reconcileJournal(journal: Journal, _context: ChangeContext): Journal {
-  return journal;
+/**
+ * Applies the consequences of a change. Runs after every update, load and import. A table without consequences keeps
+ * its reference, because the store writes each table whose reference has changed.
+ */
+export function reconcileJournal(journal: Journal, { now }: ChangeContext): Journal {
+  return unlockAchievements(syncFocusGoals(journal, toDateKey(now)), now);
 }

@@ -2,4 +2,50 @@ import type { Translation } from '../types';
 
 export const progress: Translation<'es'>['progress'] = {
   title: 'Progreso',
+  celebration: {
+    single: 'Logro desbloqueado',
+    several: 'Logros desbloqueados',
+  },
+  achievement: {
+    'first-goal': {
+      label: 'Primera meta',
+      title: 'El primer paso',
+      message: 'Tu primera meta ya está escrita. Todo camino empieza aquí.',
+    },
+    'streak-3': {
+      label: '3 días',
+      title: 'Echando raíces',
+      message: 'Tres días seguidos. Lo que se hace tres veces empieza a afianzarse.',
+    },
+    'streak-7': {
+      label: '7 días',
+      title: 'Una semana entera',
+      message: 'Siete días seguidos. Los pasos pequeños, dados a diario, hacen camino.',
+    },
+    'streak-30': {
+      label: '30 días',
+      title: 'Un mes entero',
+      message: 'Treinta días seguidos. El hábito se vuelve una segunda naturaleza.',
+    },
+    'points-1000': {
+      label: '1000 puntos',
+      title: 'Moneda a moneda',
+      message: 'Mil puntos. Cada pequeña moneda se suma a una gran cuenta.',
+    },
+    'first-focus': {
+      label: 'Enfoque pleno',
+      title: 'Un mes de enfoque',
+      message: 'Veinte días dedicados a un área. Así se forma el carácter.',
+    },
+    'streak-100': {
+      label: '100 días',
+      title: 'Una llama constante',
+      message: 'Cien días seguidos. El fuego que se cuida a diario no se apaga.',
+    },
+    'points-10000': {
+      label: '10.000 puntos',
+      title: 'Un tesoro',
+      message: 'Diez mil puntos, reunidos acción tras acción.',
+    },
+  },
 };

@@ -2,4 +2,50 @@ import type { Translation } from '../types';
 
 export const progress: Translation<'fr'>['progress'] = {
   title: 'Progrès',
+  celebration: {
+    single: 'Succès débloqué',
+    several: 'Succès débloqués',
+  },
+  achievement: {
+    'first-goal': {
+      label: 'Premier objectif',
+      title: 'Le premier pas',
+      message: 'Votre premier objectif est inscrit. Tout chemin commence ici.',
+    },
+    'streak-3': {
+      label: '3 jours',
+      title: 'Premières racines',
+      message: 'Trois jours de suite. Ce que l’on fait trois fois commence à tenir.',
+    },
+    'streak-7': {
+      label: '7 jours',
+      title: 'Une semaine entière',
+      message: 'Sept jours de suite. Les petits pas de chaque jour tracent un chemin.',
+    },
+    'streak-30': {
+      label: '30 jours',
+      title: 'Un mois entier',
+      message: 'Trente jours de suite. L’habitude devient une seconde nature.',
+    },
+    'points-1000': {
+      label: '1 000 points',
+      title: 'Pièce après pièce',
+      message: 'Mille points. Chaque petite pièce s’ajoute à une grande somme.',
+    },
+    'first-focus': {
+      label: 'Priorité tenue',
+      title: 'Un mois, une priorité',
+      message: 'Vingt jours consacrés à un seul domaine. Ainsi se forge le caractère.',
+    },
+    'streak-100': {
+      label: '100 jours',
+      title: 'Une flamme constante',
+      message: 'Cent jours de suite. Un feu entretenu chaque jour ne s’éteint pas.',
+    },
+    'points-10000': {
+      label: '10 000 points',
+      title: 'Un trésor',
+      message: 'Dix mille points, réunis geste après geste.',
+    },
+  },
 };

@@ -1,0 +1,50 @@
+import { ACHIEVEMENTS, type AchievementDefinition, type AchievementMetric } from '../content/achievements';
+import { toDateKey, toLocalTimestamp, type DateKey } from './dates';
+import { listFocusDoneDates } from './focus/focusDays';
+import { parseValue } from './parseValue';
+import { getTotalPoints } from './points';
+import { achievementSchema, type Achievement, type Journal } from './schema';
+import { getStreaks } from './streaks';
+
+type MeasureMetric = (journal: Journal, today: DateKey) => number;
+
+/** The highest value in the whole journal, so that a back-edit or an import unlocks what it has earned. */
+const RECORD_METRICS: Record<AchievementMetric, MeasureMetric> = {
+  goals: (journal) => journal.goals.length,
+  streak: (journal, today) => getStreaks(journal, today).best,
+  points: getTotalPoints,
+  focusDays: (journal) =>
+    Math.max(0, ...journal.monthlyFocuses.map((focus) => listFocusDoneDates(journal, focus).length)),
+};
+
+function findUnlockedRow(achievements: readonly Achievement[], key: string): Achievement | undefined {
+  return achievements.find((row) => row.key === key && row.unlockedAt !== null);
+}
+
+/** Records each locked achievement whose target is reached. An unlocked one is never evaluated again. */
+export function unlockAchievements(journal: Journal, now: Date): Journal {
+  const today = toDateKey(now);
+  const records: Partial<Record<AchievementMetric, number>> = {};
+  const reachedKeys: string[] = ACHIEVEMENTS.filter(({ key, metric, target }) => {
+    if (findUnlockedRow(journal.achievements, key)) return false;
+    records[metric] ??= RECORD_METRICS[metric](journal, today);
+    return records[metric] >= target;
+  }).map(({ key }) => key);
+  if (reachedKeys.length === 0) return journal;
+
+  const unlockedAt = toLocalTimestamp(now);
+  const unlockedRows = reachedKeys.map((key) => parseValue(achievementSchema, { key, unlockedAt, celebrated: false }));
+  const otherRows = journal.achievements.filter(({ key }) => !reachedKeys.includes(key));
+  return { ...journal, achievements: [...otherRows, ...unlockedRows] };
+}
+
+export function listUncelebrated(achievements: readonly Achievement[]): AchievementDefinition[] {
+  return ACHIEVEMENTS.filter(({ key }) => findUnlockedRow(achievements, key)?.celebrated === false);
+}
+
+export function markCelebrated(journal: Journal, definitions: readonly AchievementDefinition[]): Journal {
+  const achievements = journal.achievements.map((row) =>
+    definitions.some(({ key }) => key === row.key) ? { ...row, celebrated: true } : row,
+  );
+  return { ...journal, achievements };
+}
