@@ -25,8 +25,6 @@ const sharedConfig = {
   restoreMocks: true,
 };
 
-const ADAPTER_TESTS = '<rootDir>/src/services/device/**/*.test.ts';
-
 function createPlatformProject(platform) {
   return {
     ...sharedConfig,
@@ -36,7 +34,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupPlatform.ts'],
-    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', ADAPTER_TESTS],
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
   };
 }
 
@@ -49,7 +47,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
       transform: iosPreset.transform,
-      testMatch: ['<rootDir>/{src,dev,plugins}/**/*.test.ts', `!${ADAPTER_TESTS}`],
+      testMatch: ['<rootDir>/{src,dev,plugins}/**/*.test.ts'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
