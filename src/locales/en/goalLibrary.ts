@@ -1,3 +1,15 @@
 export const goalLibrary = {
   title: 'Goal library',
+  topics: 'Topics',
+  allTopics: 'All',
+  moreTopics: 'More',
+  add: 'Add',
+  addAll: 'Add all',
+  added: 'Added',
+  pointsPerDay: '{{points}} a day',
+  pointsPerWeek: '{{points}} a week',
+  addedCount_one: '{{count}} goal added',
+  addedCount_other: '{{count}} goals added',
+  alreadyAdded: 'You already have all of these goals',
+  starterTitle: 'Or a ready-made set',
 };

@@ -1,3 +1,6 @@
 export const inspiration = {
   title: 'Daily inspiration',
+  share: 'Share this quote',
+  openHint: 'Opens the quote',
+  earlierDays: 'Earlier days',
 };

@@ -1,5 +1,30 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/metrics';
+
+/** On a narrower screen the greeting beside the button needs the icon's width. */
+const MIN_WIDTH_FOR_ICON = 390;
 
 export function SosButton(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  return (
+    <Button
+      isCompact
+      variant="dangerSecondary"
+      icon={width >= MIN_WIDTH_FOR_ICON ? 'help-buoy' : undefined}
+      label={t('sos.button')}
+      accessibilityHint={t('sos.title')}
+      onPress={() => navigation.navigate('Sos')}
+      style={styles.button}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { gap: spacing.xs, paddingHorizontal: spacing.md },
+});
