@@ -5,7 +5,7 @@ import { SaveFailureSnackbar } from './components/SaveFailureSnackbar';
 import { useSetting } from './hooks/useJournal';
 import { useStores } from './hooks/useStores';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ImportPrompt } from './screens/backup/ImportPrompt';
+import { BackupPrompts } from './screens/backup/BackupPrompts';
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { Onboarding } from './screens/onboarding/Onboarding';
 import { Celebration } from './screens/progress/Celebration';
@@ -28,7 +28,7 @@ export function AppContent(): ReactNode {
   return (
     <OverlayHost>
       <CurrentFlow />
-      <ImportPrompt />
+      <BackupPrompts />
       <SaveFailureSnackbar />
     </OverlayHost>
   );

@@ -15,6 +15,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 export type DayPart = 'morning' | 'afternoon' | 'evening' | 'night';
 
 const MS_PER_DAY = 86_400_000;
+const DATE_KEY_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 
 export function toDateKey(instant: Date): DateKey {
   return formatISO(instant, { representation: 'date' });
@@ -41,9 +42,10 @@ export function fromDayNumber(dayNumber: DayNumber): DateKey {
   return getTimestampDate(new Date(dayNumber * MS_PER_DAY).toISOString());
 }
 
+/** Accepts the years 1900 to 2199, which bounds every loop over a range of stored dates. */
 export function isDateKey(text: string): boolean {
-  const dayNumber = toDayNumber(text);
-  return Number.isInteger(dayNumber) && fromDayNumber(dayNumber) === text;
+  // Parsing rolls an impossible day, such as 02-30, into the next month or rejects it, depending on the engine.
+  return DATE_KEY_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function addDays(date: DateKey, dayCount: number): DateKey {

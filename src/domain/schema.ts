@@ -23,7 +23,7 @@ const idSchema = v.pipe(v.string(), v.nonEmpty());
 const weekdaysSchema = v.array(v.picklist(WEEKDAYS));
 const pointsSchema = v.pipe(v.number(), v.integer(), v.minValue(MIN_GOAL_POINTS), v.maxValue(MAX_GOAL_POINTS));
 
-export const dateKeySchema = v.pipe(v.string(), v.check(isDateKey, 'Expected a calendar date as YYYY-MM-DD'));
+export const dateKeySchema = v.pipe(v.string(), v.check(isDateKey, 'Expected a date from 1900 to 2199 as YYYY-MM-DD'));
 
 export const timestampSchema = v.pipe(
   v.string(),

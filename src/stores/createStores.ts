@@ -1,6 +1,8 @@
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/types';
 import { createDatabase } from '../storage/database';
+import { createExportStore, type ExportStore } from './backup/exportStore';
+import { createImportStore, type ImportStore } from './backup/importStore';
 import { createCategoryActions, type CategoryActions } from './categoryActions';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { eraseAllData } from './eraseAllData';
@@ -20,6 +22,8 @@ export interface Stores {
   library: LibraryStores;
   lock: LockStore;
   reminders: ReminderStore;
+  backupExport: ExportStore;
+  backupImport: ImportStore;
   categories: CategoryActions;
   goals: GoalActions;
   settings: SettingsActions;
@@ -38,10 +42,20 @@ export function createStores(services: Services): Stores {
   const lock = createLockStore(dependencies);
   const reminders = createReminderStore(dependencies);
   const dataOwners = { ...dependencies, drafts, library, lock, reminders };
+  const backupExport = createExportStore(dependencies);
+  const backupImport = createImportStore(dataOwners);
+
+  function eraseData(): Promise<void> {
+    backupExport.resolveExport(false);
+    backupImport.clearPickedFile();
+    return eraseAllData(dataOwners);
+  }
 
   function start(): Unsubscribe {
     const subscriptions = [time.start(), lock.start(), reminders.start(), library.start()];
     void journal.load();
+    // A file that could not be removed stays in the app's private cache until the next launch.
+    services.files.clearCache().catch(() => undefined);
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
@@ -53,10 +67,12 @@ export function createStores(services: Services): Stores {
     library,
     lock,
     reminders,
+    backupExport,
+    backupImport,
     categories: createCategoryActions(journal),
     goals: createGoalActions(journal),
     settings: createSettingsActions(journal),
-    eraseAllData: () => eraseAllData(dataOwners),
+    eraseAllData: eraseData,
     start,
   };
 }

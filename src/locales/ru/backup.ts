@@ -43,7 +43,7 @@ export const backup: Translation<'ru'>['backup'] = {
     button: 'Импортировать копию',
     restore: 'Восстановить из копии',
     confirmTitle: 'Заменить дневник?',
-    confirmMessage: 'Все данные на телефоне будут заменены копией от {{date}}',
+    confirmMessage: 'Все данные на телефоне будут заменены копией от {{date}}.',
     file: 'В файле',
     phone: 'На телефоне',
     rows: {

@@ -1,0 +1,17 @@
+import { countDaysBetween, type DateKey } from '../dates';
+import { listDayValues } from '../dayTable';
+import { listDoneDays } from '../points';
+import type { Journal } from '../schema';
+
+const REMINDER_DAY_COUNT = 30;
+
+/** True with 30 days of ticks or notes, and neither an export nor a dismissal in the last 30 days. */
+export function isBackupDue(journal: Journal, today: DateKey): boolean {
+  const { lastExportDate, backupReminderDismissedDate } = journal.settings;
+  const isRecent = (date: DateKey | null): boolean =>
+    date !== null && countDaysBetween(date, today) < REMINDER_DAY_COUNT;
+  if (isRecent(lastExportDate) || isRecent(backupReminderDismissedDate)) return false;
+  return (
+    listDoneDays(journal).length >= REMINDER_DAY_COUNT || listDayValues(journal.dayNotes).length >= REMINDER_DAY_COUNT
+  );
+}
