@@ -34,8 +34,12 @@ export class AppDriver {
     await this.waitForLaunch();
   }
 
+  /** Finds a control by its exact name. A list row, whose name is "title, subtitle", is also found by its title. */
   find(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
-    return this.page.getByRole(role, { name, exact: true });
+    const control = this.page.getByRole(role, { name, exact: true });
+    if (role !== 'button' || typeof name !== 'string') return control;
+    const title = this.page.getByText(name, { exact: true });
+    return control.or(this.page.getByRole(role, { name: `${name}, ` }).filter({ has: title }));
   }
 
   /** Finds visible text. Screens under the current one stay in the page, hidden. */

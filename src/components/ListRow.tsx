@@ -44,8 +44,10 @@ export function ListRow({ onPress, ...content }: RowContentProps & { onPress?():
       </View>
     );
   }
+  // The subtitle is often the row's current value, and a user can turn hints off, so it is part of the name.
+  const label = content.subtitle ? `${content.title}, ${content.subtitle}` : content.title;
   return (
-    <Touchable aria-label={content.title} accessibilityHint={content.subtitle} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
       <RowContent trailing={<Icon name="chevron-forward" color="textSecondary" />} {...content} />
     </Touchable>
   );
