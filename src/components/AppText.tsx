@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { detectScript } from '../domain/text';
+import { chooseTextScript } from '../domain/text';
 import { useLocale } from '../hooks/useLocale';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
@@ -23,7 +23,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
-  const script = (typeof textProps.children === 'string' && detectScript(textProps.children)) || locale.script;
+  const script = chooseTextScript(typeof textProps.children === 'string' ? textProps.children : '', locale.script);
   const writingDirection = script === 'hebrew' ? 'rtl' : 'ltr';
   return (
     <Text

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native';
-import { detectScript } from '../domain/text';
+import { chooseTextScript } from '../domain/text';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../theme/ThemeContext';
 import { getFontStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
@@ -11,7 +11,7 @@ export type AppTextInputProps = ComponentProps<typeof TextInput> & { value: stri
 export function AppTextInput({ variant = 'body', style, ...inputProps }: AppTextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const locale = useLocale();
-  const script = detectScript(inputProps.value) ?? locale.script;
+  const script = chooseTextScript(inputProps.value, locale.script);
   const { fontFamily, fontSize } = getFontStyle(variant, script);
   return (
     <TextInput

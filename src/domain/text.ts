@@ -2,6 +2,7 @@ export type Script = 'latin' | 'hebrew' | 'cyrillic';
 export type TextError = 'empty' | 'tooLong';
 
 const LETTER_PATTERN = /[a-zÀ-ÖØ-öø-ɏа-яёא-ת]/i;
+const NON_LATIN_PATTERNS = { hebrew: /[א-ת]/, cyrillic: /[а-яё]/i };
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -19,6 +20,15 @@ export function detectScript(text: string): Script | null {
   if (!letter) return null;
   if (letter >= 'א') return 'hebrew';
   return letter >= 'Ё' ? 'cyrillic' : 'latin';
+}
+
+/**
+ * Returns the script that sets the font and direction of `text`. A Hebrew or Russian sentence can begin with a Latin
+ * word such as PIN, so a letter of those interface scripts takes precedence over the first letter.
+ */
+export function chooseTextScript(text: string, interfaceScript: Script): Script {
+  if (interfaceScript !== 'latin' && NON_LATIN_PATTERNS[interfaceScript].test(text)) return interfaceScript;
+  return detectScript(text) ?? interfaceScript;
 }
 
 /** Removes the differences that a search ignores: case, accents, niqqud, cantillation, quotes and apostrophes. */
