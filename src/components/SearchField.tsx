@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from './Card';
 import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../theme/metrics';
 import { AppTextInput } from './AppTextInput';
+import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 

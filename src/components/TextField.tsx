@@ -34,8 +34,14 @@ export function TextField({ label, error, maxCodePoints, style, ...inputProps }:
         <AppTextInput
           aria-label={label}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
       </View>

@@ -28,7 +28,11 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
           Keyboard.dismiss();
           setQueue((overlayList) => [...overlayList, overlay]);
         }),
-      showSnackbar: setSnackbarMessage,
+      showSnackbar: (message) => {
+        // The snackbar is at the bottom of the window, where the keyboard would cover it.
+        Keyboard.dismiss();
+        setSnackbarMessage(message);
+      },
     }),
     [],
   );
