@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { PointsBadge } from '../../components/PointsBadge';
+import type { LibraryGoal } from '../../content/goalLibrary';
+import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/dates';
+import { useLocale } from '../../hooks/useLocale';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { AddedLabel } from './AddedLabel';
+
+const SUNDAY_TO_FRIDAY = WEEKDAYS.slice(0, SHABBAT);
+
+function WeekdaysLabel({ weekdays }: { weekdays: Weekday[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatWeekday } = useLocale();
+  return (
+    <View style={styles.weekdays}>
+      <Icon name="calendar-clear-outline" size={13} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary">
+        {weekdays.join() === SUNDAY_TO_FRIDAY.join()
+          ? t('goalEditor.sundayToFriday')
+          : weekdays.map((weekday) => formatWeekday(weekday, 'long')).join(', ')}
+      </AppText>
+    </View>
+  );
+}
+
+interface LibraryGoalRowProps {
+  goal: LibraryGoal;
+  isAdded: boolean;
+  onAdd(): void;
+}
+
+export function LibraryGoalRow({ goal, isAdded, onAdd }: LibraryGoalRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = goal.title[useLocale().language];
+  return (
+    <View role="group" aria-label={title} style={styles.row}>
+      <View style={styles.text}>
+        <AppText>{title}</AppText>
+        {goal.weekdays && <WeekdaysLabel weekdays={goal.weekdays} />}
+      </View>
+      <View style={styles.actions}>
+        <PointsBadge points={goal.points} />
+        {isAdded ? (
+          <AddedLabel />
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('goalLibrary.add')}
+            accessibilityHint={title}
+            onPress={onAdd}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The actions wrap below a title that they would leave too narrow.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  text: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.xs },
+  weekdays: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
+import type { GoalPackage } from '../../content/goalLibrary';
+import { calculatePointRate } from '../../domain/libraryGoals';
+import { useLocale } from '../../hooks/useLocale';
+import { spacing } from '../../theme/metrics';
+
+/** `children` is the package's action. It takes a line of its own where the title needs the width. */
+export function PackageHeading({ goalPackage, children }: PropsWithChildren<{ goalPackage: GoalPackage }>): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const { icon, color } = BUILT_IN_CATEGORIES[goalPackage.topic];
+  const { points, period } = calculatePointRate(goalPackage.goals);
+  const pointRate = t(period === 'day' ? 'goalLibrary.pointsPerDay' : 'goalLibrary.pointsPerWeek', {
+    points: t('common.pointCount', { count: points }),
+  });
+  return (
+    <View style={styles.heading}>
+      <View style={styles.summary}>
+        <IconTile icon={icon} color={color} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="cardTitle">
+            {goalPackage.title[language]}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`${t('common.goalCount', { count: goalPackage.goals.length })} · ${pointRate}`}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.action}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  summary: { flexGrow: 100, flexBasis: 200, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  action: { flexGrow: 1 },
+});
