@@ -1,10 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import MarkdownDisplay, { type RenderRules } from 'react-native-markdown-display';
+import MarkdownDisplay, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 import { useLocale } from '../hooks/useLocale';
 import { spacing } from '../theme/metrics';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText, TextSpan } from './AppText';
+
+// The library's default parser is rebuilt on every render, and replaces quotation marks with English ones.
+const PARSER = MarkdownIt();
 
 /** Renders bundled text with paragraphs, bold and lists. Never pass it text that the user wrote. */
 export function Markdown({ source }: { source: string }): ReactNode {
@@ -35,5 +38,9 @@ export function Markdown({ source }: { source: string }): ReactNode {
       text: (node) => node.content,
     };
   }, [script]);
-  return <MarkdownDisplay rules={rules}>{source}</MarkdownDisplay>;
+  return (
+    <MarkdownDisplay markdownit={PARSER} rules={rules}>
+      {source}
+    </MarkdownDisplay>
+  );
 }
