@@ -81,7 +81,7 @@ export const backup = {
       'Your goals, days, notes, achievements, saved books, reminders and PIN are removed from this phone. Only a backup file can bring the diary back.',
     exportFirst: 'Export a backup first',
     word: 'DELETE',
-    prompt: 'Type {{word}} to confirm',
+    prompt: 'Type “{{word}}” to confirm',
     button: 'Delete everything',
     failed: 'Not everything could be deleted. Try again.',
   },

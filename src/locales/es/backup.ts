@@ -85,7 +85,7 @@ export const backup: Translation<'es'>['backup'] = {
       'Tus metas, días, notas, logros, libros guardados, recordatorios y PIN se borran de este teléfono. Solo una copia de seguridad puede recuperar el diario.',
     exportFirst: 'Exportar antes una copia',
     word: 'ELIMINAR',
-    prompt: 'Escribe {{word}} para confirmar',
+    prompt: 'Escribe «{{word}}» para confirmar',
     button: 'Eliminar todo',
     failed: 'No se pudo eliminar todo. Inténtalo de nuevo.',
   },

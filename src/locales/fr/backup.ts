@@ -87,7 +87,7 @@ export const backup: Translation<'fr'>['backup'] = {
       'Vos objectifs, jours, notes, réussites, livres enregistrés, rappels et code sont effacés de ce téléphone. Seule une sauvegarde peut restaurer le journal.',
     exportFirst: 'Exporter d’abord une sauvegarde',
     word: 'SUPPRIMER',
-    prompt: 'Tapez {{word}} pour confirmer',
+    prompt: 'Tapez « {{word}} » pour confirmer',
     button: 'Tout supprimer',
     failed: 'Tout n’a pas pu être supprimé. Réessayez.',
   },
