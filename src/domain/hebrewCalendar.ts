@@ -1,7 +1,9 @@
 // The only module that imports Hebcal. Its README advises per-file imports, which omit the Temporal polyfill.
-import { flags } from '@hebcal/core/dist/esm/event';
+import { flags, type Event } from '@hebcal/core/dist/esm/event';
 import { getHolidaysOnDate } from '@hebcal/core/dist/esm/holidays';
-import { gematriya, HDate } from '@hebcal/hdate';
+import { getSedra } from '@hebcal/core/dist/esm/sedra';
+import { gematriya, HDate, months } from '@hebcal/hdate';
+import { HOLIDAY_PATTERNS, PARASHAH_KEYS, type HolidayKey, type ParashahKey } from './calendarKeys';
 import {
   addDays,
   fromDayNumber,
@@ -42,6 +44,8 @@ export type HebrewMonthKey = (typeof MONTH_KEYS)[number] | 'adar' | 'adar1' | 'a
 
 /** Hebcal's absolute day number of 1970-01-01. */
 const EPOCH_ABSOLUTE_DAY = 719_163;
+const OMER_DAY_COUNT = 49;
+const SHEMINI_ATZERET_DAY = 22;
 
 function toHDate(date: DateKey): HDate {
   return new HDate(toDayNumber(date) + EPOCH_ABSOLUTE_DAY);
@@ -106,12 +110,48 @@ export function toHebrewNumeral(value: number): string {
   return gematriya(value);
 }
 
+function listEvents(date: DateKey, region: Region): Event[] {
+  return getHolidaysOnDate(toHDate(date), region === 'israel') ?? [];
+}
+
 export function isYomTov(date: DateKey, region: Region): boolean {
-  const events = getHolidaysOnDate(toHDate(date), region === 'israel') ?? [];
-  return events.some((event) => (event.getFlags() & flags.CHAG) !== 0);
+  return listEvents(date, region).some((event) => (event.getFlags() & flags.CHAG) !== 0);
 }
 
 /** A rest day is Shabbat or Yom Tov, when observant users do not use a phone. */
 export function isRestDay(date: DateKey, region: Region): boolean {
   return getWeekday(date) === SHABBAT || isYomTov(date, region);
+}
+
+/** Returns the festival, festival eve or fast of `date`. */
+export function findHoliday(date: DateKey, region: Region): HolidayKey | undefined {
+  const events = listEvents(date, region);
+  if (events.length === 0) return undefined;
+  const key = HOLIDAY_PATTERNS.find(([, pattern]) => events.some((event) => pattern.test(event.getDesc())))?.[0];
+  // Israel keeps both festivals on one day, and calls it by the second name.
+  return key === 'sheminiAtzeret' && region === 'israel' ? 'simchatTorah' : key;
+}
+
+export function isRoshChodesh(date: DateKey, region: Region): boolean {
+  return listEvents(date, region).some((event) => (event.getFlags() & flags.ROSH_CHODESH) !== 0);
+}
+
+/** Returns the day of the Omer, from 1 on 16 Nisan to 49. It was counted on the evening before `date`. */
+export function findOmerDay(date: DateKey): number | undefined {
+  const hDate = toHDate(date);
+  const omerDay = hDate.abs() - HDate.hebrew2abs(hDate.getFullYear(), months.NISAN, 15);
+  return omerDay >= 1 && omerDay <= OMER_DAY_COUNT ? omerDay : undefined;
+}
+
+/** Returns the next weekly reading on or after `date`: one parashah, or the two of a doubled reading. */
+export function getWeeklyReading(date: DateKey, region: Region): ParashahKey[] {
+  const hDate = toHDate(date);
+  const sedra = getSedra(hDate.getFullYear(), region === 'israel');
+  let reading = sedra.lookup(hDate);
+  // A Shabbat that falls on a festival has no weekly reading.
+  while (reading.chag) reading = sedra.lookup(reading.hdate.next());
+  const numbers = [reading.num].flat();
+  // The last parashah is read on Simchat Torah, so Hebcal's Shabbat schedule omits it.
+  if (numbers[0] === 1 && hDate.getDate() <= SHEMINI_ATZERET_DAY) return ['vezotHaberachah'];
+  return PARASHAH_KEYS.filter((_, index) => numbers.includes(index + 1));
 }
