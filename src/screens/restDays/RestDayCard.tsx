@@ -1,5 +1,111 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Sheet } from '../../components/overlays/Sheet';
+import { getWeekday, type DateKey } from '../../domain/dates';
+import { findClosedRestDate, getEditDeadline, listEmptyRestDates } from '../../domain/emptyRestDays';
+import { isYomTov } from '../../domain/hebrewCalendar';
+import { useJournal, useSetting } from '../../hooks/useJournal';
+import { useLocale } from '../../hooks/useLocale';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useStores } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/metrics';
+import { SkipRestDaysRow } from '../settings/SkipRestDaysRow';
 
-export function RestDayCard(): ReactNode {
-  return null;
+function DeadlineMessage({ oldestDate }: { oldestDate: DateKey }): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeekday } = useLocale();
+  const today = useToday();
+  const closedDate = useJournal((journal) => findClosedRestDate(journal, today));
+  const formatDay = (date: DateKey): string => formatWeekday(getWeekday(date), 'long');
+  const deadline = t(`diary.restDays.deadline.${getEditDeadline(oldestDate, today)}`, { day: formatDay(oldestDate) });
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {closedDate ? `${t('diary.restDays.closed', { day: formatDay(closedDate) })} ${deadline}` : deadline}
+    </AppText>
+  );
 }
+
+function StreakSettingButton(): ReactNode {
+  const { t } = useTranslation();
+  const { openOverlay } = useOverlays();
+  if (useSetting('skipRestDaysInStreak')) return null;
+
+  function openSheet(): void {
+    void openOverlay((close) => (
+      <Sheet title={t('settings.restDays')} footer={<Button label={t('common.done')} onPress={() => close()} />}>
+        <AppText color="textSecondary">{t('diary.restDays.streakMessage')}</AppText>
+        <SkipRestDaysRow leading={<IconTile icon="flame" color="orange" />} />
+      </Sheet>
+    ));
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('diary.restDays.keepStreak')}
+      onPress={openSheet}
+      style={styles.button}
+    />
+  );
+}
+
+/** Offers to fill in the empty days of a Shabbat or Yom Tov while they are in the edit window. */
+export function RestDayCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { updateSettings } = useStores().settings;
+  const today = useToday();
+  const region = useSetting('region');
+  const dates = useJournal((journal) => listEmptyRestDates(journal, today));
+  const [oldestDate, ...nextDates] = dates;
+  if (oldestDate === undefined) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <IconTile icon="wine" color="gold" />
+        <View style={styles.text}>
+          <AppText role="heading" variant="bodyStrong">
+            {t(`diary.restDays.title.${dates.some((date) => isYomTov(date, region)) ? 'yomTov' : 'shabbat'}`)}
+          </AppText>
+          <DeadlineMessage oldestDate={oldestDate} />
+        </View>
+        <View style={styles.dismiss}>
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.notNow')}
+            onPress={() => updateSettings({ dismissedRestDate: nextDates.at(-1) ?? oldestDate })}
+          />
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          isCompact
+          label={t('diary.restDays.fillIn', { count: dates.length })}
+          onPress={() => navigation.navigate('PastDay', { date: oldestDate, nextDates })}
+          style={styles.button}
+        />
+        <StreakSettingButton />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  dismiss: { alignSelf: 'flex-start', margin: -spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+
+/** Explains the marks of a calendar. Screen readers skip it, because each day states its own status. */
+export function Legend({ items }: { items: { mark: ReactNode; label: string }[] }): ReactNode {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {items.map(({ mark, label }) => (
+        <View key={label} style={styles.item}>
+          {mark}
+          <AppText variant="caption" color="textSecondary" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg, rowGap: 6 },
+  item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import { getTimestampDate } from '../../domain/dates';
+import { getCompletionRate, type GoalCompletion } from '../../domain/goalStatistics';
+import type { Goal } from '../../domain/schema';
+import { useJournal } from '../../hooks/useJournal';
+import { useLocale } from '../../hooks/useLocale';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { formatRate } from './formatRate';
+
+export function GoalOverview({ goal, completion }: { goal: Goal; completion: GoalCompletion }): ReactNode {
+  const { t } = useTranslation();
+  const { sky, categoryColors } = useTheme();
+  const { formatHebrewDate } = useLocale();
+  const category = useJournal((journal) => journal.categories.find(({ id }) => id === goal.categoryId));
+  const { doneCount, scheduledCount } = completion;
+  return (
+    <Card>
+      <LinearGradient colors={sky.afternoon} style={[StyleSheet.absoluteFill, styles.sky]} />
+      <View style={styles.heading}>
+        {category && (
+          <View style={styles.category}>
+            <Icon name={category.icon} size={15} tint={categoryColors[category.color]} />
+            <AppText variant="overline" color="textSecondary" style={styles.text}>
+              {category.name}
+            </AppText>
+          </View>
+        )}
+        <AppText role="heading" variant="title">
+          {goal.deletedAt === null ? goal.title : t('today.removedGoal', { title: goal.title })}
+        </AppText>
+      </View>
+      {scheduledCount > 0 && (
+        <View style={styles.rate}>
+          <ProgressRing ratio={getCompletionRate(completion)} size={88} strokeWidth={8}>
+            <AppText variant="number" maxFontSizeMultiplier={1.1}>
+              {formatRate(t, completion)}
+            </AppText>
+          </ProgressRing>
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{t('diary.goal.completion', { doneCount, count: scheduledCount })}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('diary.goal.since', { date: formatHebrewDate(getTimestampDate(goal.createdAt)) })}
+            </AppText>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { borderRadius: radius.card - 1 },
+  heading: { gap: spacing.xs },
+  category: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  rate: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: 2 },
+});
