@@ -1,13 +1,14 @@
 import type { LibraryGoal } from '../../src/content/goalLibrary';
+import { unlockAchievements } from '../../src/domain/achievements';
 import { addCategory, describeBuiltInCategory } from '../../src/domain/categories';
 import type { ChangeContext } from '../../src/domain/changeContext';
 import { addDays, getWeekday, listDates, toDateKey, toLocalNoon, type DateKey } from '../../src/domain/dates';
-import { createDayTable } from '../../src/domain/dayTable';
+import { createDayTable, getDayValue, setDayValue } from '../../src/domain/dayTable';
 import { addGoal } from '../../src/domain/goals';
 import { isGoalScheduled } from '../../src/domain/goalVisibility';
 import { getHebrewMonth, toHebrewDate } from '../../src/domain/hebrewCalendar';
 import { reconcileJournal } from '../../src/domain/reconcileJournal';
-import type { DayEntry, Journal, MonthlyFocus } from '../../src/domain/schema';
+import type { Achievement, DayEntry, Journal, MonthlyFocus } from '../../src/domain/schema';
 import { SAMPLE_DAY_NOTES, SAMPLE_FOCUS_NOTE } from './sampleText';
 
 export interface HistoryOptions {
@@ -55,6 +56,17 @@ function generateFocuses({ categories, goals, settings }: Journal, dates: DateKe
   });
 }
 
+/** Replays `dates` until every achievement of `journal` is unlocked, so that each has the date that earned it. */
+function replayAchievements(journal: Journal, dates: DateKey[]): Achievement[] {
+  let replay: Journal = { ...journal, dayEntries: {}, achievements: [] };
+  for (const date of dates) {
+    if (replay.achievements.length === journal.achievements.length) break;
+    const dayEntries = setDayValue(replay.dayEntries, date, getDayValue(journal.dayEntries, date) ?? []);
+    replay = unlockAchievements({ ...replay, dayEntries }, toLocalNoon(date));
+  }
+  return replay.achievements;
+}
+
 /** Adds goals and their history to `initialJournal`. Earned achievements are marked as celebrated. */
 export function generateJournal(initialJournal: Journal, options: HistoryOptions, context: ChangeContext): Journal {
   const today = toDateKey(context.now);
@@ -84,6 +96,6 @@ export function generateJournal(initialJournal: Journal, options: HistoryOptions
   );
   return {
     ...journal,
-    achievements: journal.achievements.map((achievement) => ({ ...achievement, celebrated: true })),
+    achievements: replayAchievements(journal, dates).map((achievement) => ({ ...achievement, celebrated: true })),
   };
 }

@@ -1,10 +1,20 @@
 import { ACHIEVEMENTS, type AchievementDefinition, type AchievementMetric } from '../content/achievements';
-import { toDateKey, toLocalTimestamp, type DateKey } from './dates';
+import { getTimestampDate, toDateKey, toLocalTimestamp, type DateKey } from './dates';
 import { listFocusDoneDates } from './focus/focusDays';
+import { findFocus } from './focus/monthlyFocus';
+import { getHebrewMonth } from './hebrewCalendar';
 import { parseValue } from './parseValue';
 import { getTotalPoints } from './points';
 import { achievementSchema, type Achievement, type Journal } from './schema';
 import { getStreaks } from './streaks';
+
+export interface AchievementStatus {
+  definition: AchievementDefinition;
+  /** Null while the achievement is locked. */
+  unlockedDate: DateKey | null;
+  /** The way to the target, in [0, `definition.target`]. */
+  value: number;
+}
 
 type MeasureMetric = (journal: Journal, today: DateKey) => number;
 
@@ -15,6 +25,16 @@ const RECORD_METRICS: Record<AchievementMetric, MeasureMetric> = {
   points: getTotalPoints,
   focusDays: (journal) =>
     Math.max(0, ...journal.monthlyFocuses.map((focus) => listFocusDoneDates(journal, focus).length)),
+};
+
+/** The value that the user can still build on: a streak that has ended leads to no achievement. */
+const CURRENT_METRICS: Record<AchievementMetric, MeasureMetric> = {
+  ...RECORD_METRICS,
+  streak: (journal, today) => getStreaks(journal, today).current,
+  focusDays: (journal, today) => {
+    const focus = findFocus(journal, getHebrewMonth(today));
+    return focus ? listFocusDoneDates(journal, focus).length : 0;
+  },
 };
 
 function findUnlockedRow(achievements: readonly Achievement[], key: string): Achievement | undefined {
@@ -36,6 +56,16 @@ export function unlockAchievements(journal: Journal, now: Date): Journal {
   const unlockedRows = reachedKeys.map((key) => parseValue(achievementSchema, { key, unlockedAt, celebrated: false }));
   const otherRows = journal.achievements.filter(({ key }) => !reachedKeys.includes(key));
   return { ...journal, achievements: [...otherRows, ...unlockedRows] };
+}
+
+export function listAchievementStatuses(journal: Journal, today: DateKey): AchievementStatus[] {
+  return ACHIEVEMENTS.map((definition) => {
+    const { key, metric, target } = definition;
+    const unlockedAt = findUnlockedRow(journal.achievements, key)?.unlockedAt;
+    return unlockedAt
+      ? { definition, unlockedDate: getTimestampDate(unlockedAt), value: target }
+      : { definition, unlockedDate: null, value: Math.min(CURRENT_METRICS[metric](journal, today), target) };
+  });
 }
 
 export function listUncelebrated(achievements: readonly Achievement[]): AchievementDefinition[] {

@@ -1,0 +1,44 @@
+import { addDays, getTimestampDate, type DateKey } from '../dates';
+import { isGoalDone } from '../entries';
+import { getGoalCompletion, type GoalCompletion } from '../goalStatistics';
+import { getFirstDateOfMonth, getLastDateOfMonth, type HebrewMonth } from '../hebrewCalendar';
+import type { Goal, Journal } from '../schema';
+
+/** One day says nothing about a habit. */
+const MIN_SCHEDULED_COUNT = 2;
+
+export interface GoalResult extends GoalCompletion {
+  goal: Goal;
+}
+
+export interface MonthReview {
+  steadiest: GoalResult;
+  /** Null when no goal is behind the steadiest one. */
+  needsCare: GoalResult | null;
+}
+
+/** Today is still open, so it counts only when the goal is done. */
+export function getMonthResult(journal: Journal, goal: Goal, month: HebrewMonth, today: DateKey): GoalResult {
+  const lastCountedDate = isGoalDone(journal, today, goal.id) ? today : addDays(today, -1);
+  const lastDate = getLastDateOfMonth(month);
+  const endDate = lastCountedDate < lastDate ? lastCountedDate : lastDate;
+  return { goal, ...getGoalCompletion(journal, goal, getFirstDateOfMonth(month), endDate) };
+}
+
+function getDoneRatio({ doneCount, scheduledCount }: GoalCompletion): number {
+  return doneCount / scheduledCount;
+}
+
+/** Compares the goals of every category. Returns null until one of them has enough days and was done. */
+export function reviewMonth(journal: Journal, month: HebrewMonth, today: DateKey): MonthReview | null {
+  const lastDate = getLastDateOfMonth(month);
+  const results = journal.goals
+    .filter(({ deletedAt }) => deletedAt === null || getTimestampDate(deletedAt) > lastDate)
+    .map((goal) => getMonthResult(journal, goal, month, today))
+    .filter(({ scheduledCount }) => scheduledCount >= MIN_SCHEDULED_COUNT)
+    .sort((first, second) => getDoneRatio(second) - getDoneRatio(first) || second.doneCount - first.doneCount);
+  const steadiest = results[0];
+  const leastSteady = results.at(-1);
+  if (!steadiest || !leastSteady || steadiest.doneCount === 0) return null;
+  return { steadiest, needsCare: getDoneRatio(leastSteady) < getDoneRatio(steadiest) ? leastSteady : null };
+}
