@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { usePagedItems } from '../../components/usePagedItems';
+import { listCategoryGoals } from '../../domain/categories';
+import type { FocusArea } from '../../domain/focus/monthlyFocus';
+import { getMonthResult } from '../../domain/focus/monthReview';
+import type { HebrewMonth } from '../../domain/hebrewCalendar';
+import type { Goal } from '../../domain/schema';
+import { useJournal } from '../../hooks/useJournal';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { BrowseLibraryButton } from '../today/AddGoalButtons';
+
+function FocusGoalRow({ goal, month }: { goal: Goal; month: HebrewMonth }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { doneCount, scheduledCount } = useJournal((journal) => getMonthResult(journal, goal, month, today));
+
+  function describeResult(): string {
+    if (!goal.active) return t('focus.goals.inactive');
+    if (scheduledCount === 0) return t('focus.goals.notStarted');
+    return t('focus.daysDone', { doneCount, count: scheduledCount });
+  }
+
+  return (
+    <ListRow
+      title={goal.title}
+      subtitle={describeResult()}
+      onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
+    />
+  );
+}
+
+export function FocusGoals({ focus, category }: FocusArea): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goals = useJournal((journal) => listCategoryGoals(journal.goals, category.id));
+  const { visibleItems, showMoreButton } = usePagedItems(goals);
+  const addButton = (
+    <Button
+      variant={goals.length === 0 ? 'primary' : 'plain'}
+      icon="add"
+      label={t('today.addGoal')}
+      onPress={() => navigation.navigate('GoalEditor', { categoryId: category.id })}
+    />
+  );
+
+  if (goals.length === 0) {
+    return (
+      <EmptyState icon="footsteps" title={t('focus.goals.emptyTitle')} message={t('focus.goals.emptyMessage')}>
+        {addButton}
+        <BrowseLibraryButton />
+      </EmptyState>
+    );
+  }
+  return (
+    <Section title={t('focus.goals.title')}>
+      <ListCard>
+        {visibleItems.map((goal) => (
+          <FocusGoalRow key={goal.id} goal={goal} month={focus} />
+        ))}
+        {showMoreButton}
+        {addButton}
+      </ListCard>
+    </Section>
+  );
+}

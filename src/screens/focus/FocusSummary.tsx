@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { getFocusProgress, type FocusArea, type FocusProgress } from '../../domain/focus/monthlyFocus';
+import { useJournal } from '../../hooks/useJournal';
+import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { FocusNote } from './FocusNote';
+import { FocusRing } from './FocusRing';
+
+function describeTarget(t: TFunction, { missingCount, isReachable }: FocusProgress): string {
+  if (missingCount === 0) return t('focus.target.complete');
+  return isReachable ? t('focus.target.missing', { count: missingCount }) : t('focus.target.unreachable');
+}
+
+export function FocusSummary({ focus, category, onChange }: FocusArea & { onChange(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatMonthAndYear } = useLocale();
+  const today = useToday();
+  const progress = useJournal((journal) => getFocusProgress(journal, focus, today));
+  const isComplete = progress.missingCount === 0;
+  return (
+    <Card>
+      <LinearGradient
+        colors={[colors.card, isComplete ? colors.successContainer : colors.accentContainer]}
+        style={[StyleSheet.absoluteFill, styles.background]}
+      />
+      <View style={styles.heading}>
+        <FocusRing ratio={progress.ratio} size={68} />
+        <View style={styles.headingText}>
+          <AppText variant="overline" color="textSecondary">
+            {formatMonthAndYear(focus)}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {category.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('focus.daysSoFar', { doneCount: progress.doneCount, count: progress.elapsedCount })}
+          </AppText>
+        </View>
+        <Button isCompact variant="secondary" label={t('focus.change')} onPress={onChange} />
+      </View>
+      <FocusNote note={focus.note} />
+      <View style={styles.target}>
+        <ProgressBar ratio={progress.ratio} tint={isComplete ? colors.success : undefined} />
+        <AppText variant={isComplete ? 'captionStrong' : 'caption'} color={isComplete ? 'success' : 'textSecondary'}>
+          {describeTarget(t, progress)}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radius.card - 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  headingText: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  target: { gap: spacing.sm },
+});
