@@ -58,7 +58,7 @@ describe('LockGate', () => {
   it('unmounts an open sheet when it locks', async () => {
     const { press, simulateBackground } = await renderUnlocked();
     await press('Settings', 'tab');
-    await press('Language');
+    await press(/^Language/);
 
     await simulateBackground(61_000);
 

@@ -7,7 +7,7 @@ const BIOMETRIC_SWITCH = 'Unlock with your fingerprint';
 
 async function openLockSettings(app) {
   await app.press('Settings', 'tab');
-  await app.press('App lock');
+  await app.press(/^App lock/);
   return app;
 }
 
