@@ -18,7 +18,7 @@ test('acceptance 8: a backup restores goals, entries and points after deleting a
   await app.tap("Yes, it's saved");
   await app.tap('Back');
   await app.tap('Delete all data');
-  await app.fill('Type DELETE to confirm', 'DELETE');
+  await app.fill('Type “DELETE” to confirm', 'DELETE');
   await app.tap('Delete everything');
   await expect(app.find('Begin')).toBeVisible();
   await app.restart();

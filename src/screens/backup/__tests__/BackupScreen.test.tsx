@@ -94,7 +94,7 @@ describe('DeleteDataScreen', () => {
   it('keeps the button disabled for another word', async () => {
     const { fill } = await openSettingsRow('Delete all data');
 
-    await fill('Type DELETE to confirm', 'yes');
+    await fill('Type “DELETE” to confirm', 'yes');
 
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
@@ -102,7 +102,7 @@ describe('DeleteDataScreen', () => {
   it('returns to onboarding after the word is typed in any case', async () => {
     const { fill, press } = await openSettingsRow('Delete all data');
 
-    await fill('Type DELETE to confirm', 'delete ');
+    await fill('Type “DELETE” to confirm', 'delete ');
     await press('Delete everything');
 
     expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();
