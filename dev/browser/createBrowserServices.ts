@@ -9,6 +9,7 @@ import type { DevControls } from '../controls/devControls';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { enforceAndroidValueLimit, toSecureStorage } from '../fakes/fakeStorage';
 import { browserFiles } from './browserFiles';
+import { browserTimePicker } from './browserTimePicker';
 import { browserViewCapture } from './browserViewCapture';
 import { createIndexedDbStorage } from './indexedDbStorage';
 
@@ -24,6 +25,7 @@ export function createBrowserServices(controls: DevControls): Services {
     http: deviceHttp,
     secureStorage: toSecureStorage(createIndexedDbStorage('pinkas-secure')),
     storage: enforceAndroidValueLimit(createIndexedDbStorage('pinkas')),
+    timePicker: browserTimePicker,
     viewCapture: browserViewCapture,
   };
 }

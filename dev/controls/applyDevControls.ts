@@ -55,6 +55,13 @@ export function applyDevControls(base: Services, controls: DevControls): Service
         ),
     },
     http: createSefariaHttp(base.http, controls),
+    notifier: {
+      ...base.notifier,
+      getPermission: async () =>
+        controls.getState().isNotificationPermissionDenied ? 'denied' : base.notifier.getPermission(),
+      requestPermission: async (channelName) =>
+        controls.getState().isNotificationPermissionDenied ? 'denied' : base.notifier.requestPermission(channelName),
+    },
     secureStorage: {
       ...base.secureStorage,
       getItem: (key) => injectFault('failsSecureStorageReads', () => base.secureStorage.getItem(key)),

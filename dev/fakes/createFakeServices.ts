@@ -4,10 +4,13 @@ import type { Unsubscribe } from '../../src/services/types';
 import type { DevControls } from '../controls/devControls';
 import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createMemoryStorage, enforceAndroidValueLimit, toSecureStorage } from './fakeStorage';
+import { createFakeTimePicker } from './fakeTimePicker';
 
 export interface FakeServices extends Services {
   files: FakeFiles;
+  notifier: FakeNotifier;
 }
 
 function doNothing(): void {}
@@ -32,10 +35,12 @@ export function createFakeServices(crypto: Crypto, _controls: DevControls): Fake
     files: createFakeFiles(),
     haptics: { play: doNothing },
     http: { get: ({ url }) => Promise.reject(new Error(`fake services have no network, requested ${url}`)) },
+    notifier: createFakeNotifier(),
     screenPrivacy: { setProtected: async () => doNothing() },
     secureStorage: toSecureStorage(createMemoryStorage()),
     splashScreen: { hide: doNothing },
     storage: enforceAndroidValueLimit(createMemoryStorage()),
+    timePicker: createFakeTimePicker(),
     viewCapture: { capturePng: async () => 'file:///cache/capture.png' },
     sefariaApiKey: null,
   };

@@ -8,9 +8,11 @@ import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Http } from './http';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Notifier } from './notifier';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { SplashScreen } from './splashScreen';
+import type { TimePicker } from './timePicker';
 import type { ViewCapture } from './viewCapture';
 
 /** Every device and network capability that the app uses. The entry point supplies them. */
@@ -24,10 +26,12 @@ export interface Services {
   files: Files;
   haptics: Haptics;
   http: Http;
+  notifier: Notifier;
   screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
+  timePicker: TimePicker;
   viewCapture: ViewCapture;
   /** Sent to Sefaria as `x-api-key`. Null when the build provides none. */
   sefariaApiKey: string | null;

@@ -9,9 +9,11 @@ import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceHttp } from './http';
 import { deviceKeyValueStorage } from './keyValueStorage';
+import { deviceNotifier } from './notifier';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStorage } from './secureStorage';
 import { holdSplashScreen } from './splashScreen';
+import { deviceTimePicker } from './timePicker';
 import { deviceViewCapture } from './viewCapture';
 
 /** Call once, before the first render: it holds the splash screen until `splashScreen.hide()`. */
@@ -26,10 +28,12 @@ export function createDeviceServices(): Services {
     files: deviceFiles,
     haptics: deviceHaptics,
     http: deviceHttp,
+    notifier: deviceNotifier,
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     splashScreen: holdSplashScreen(),
     storage: deviceKeyValueStorage,
+    timePicker: deviceTimePicker,
     viewCapture: deviceViewCapture,
     sefariaApiKey: process.env.EXPO_PUBLIC_SEFARIA_API_KEY || null,
   };

@@ -8,7 +8,9 @@ import { createDeviceServices } from '../createDeviceServices';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-notifications', () => ({ getAllScheduledNotificationsAsync: async () => [] }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, deleteItemAsync: async () => {} }));
 jest.mock('expo-splash-screen');
 
