@@ -8,8 +8,10 @@ test('share a day', async ({ app }) => {
   await app.inspect('share-day-titles');
 });
 
-test('share a day with many goals', async ({ app }) => {
+test('share a day with many goals', async ({ app, page }) => {
   await app.open({ scenario: 'ten-years' });
+  const undoneGoals = page.getByRole('checkbox', { checked: false });
+  for (let tickCount = 0; tickCount < 4; tickCount++) await undoneGoals.first().tap();
   await app.tap(app.t('today.shareDay'));
   await app.tap(app.t('share.showTitles'), 'switch');
   await app.scrollTo(app.findText(app.t('share.previewNote')));

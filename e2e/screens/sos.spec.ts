@@ -4,7 +4,7 @@ test('SOS', async ({ app, page }) => {
   await app.open();
   await app.inspect('sos-button');
   await app.tap(app.t('sos.button'));
-  await page.clock.fastForward(8000);
+  await app.find(app.t('sos.breathing.hold')).waitFor();
   await app.inspect('sos');
   await page.getByRole('radio').last().tap();
   await app.inspect('sos-encouragement');

@@ -14,5 +14,5 @@ export const goalLibrary: Translation<'es'>['goalLibrary'] = {
   addedCount_many: '{{count}} metas añadidas',
   addedCount_other: '{{count}} metas añadidas',
   alreadyAdded: 'Ya tienes todas estas metas',
-  starterTitle: 'O un conjunto ya preparado',
+  starterTitle: 'O un paquete',
 };

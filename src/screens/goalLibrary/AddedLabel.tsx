@@ -19,5 +19,11 @@ export function AddedLabel(): ReactNode {
 
 const styles = StyleSheet.create({
   // As high as the button that it replaces, so that the row keeps its height.
-  label: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -11,7 +11,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { AddedLabel } from './AddedLabel';
+import { useScaledWidth } from './useScaledWidth';
 
+const MIN_TITLE_WIDTH = 140;
 const SUNDAY_TO_FRIDAY = WEEKDAYS.slice(0, SHABBAT);
 
 function WeekdaysLabel({ weekdays }: { weekdays: Weekday[] }): ReactNode {
@@ -40,9 +42,10 @@ export function LibraryGoalRow({ goal, isAdded, onAdd }: LibraryGoalRowProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const title = goal.title[useLocale().language];
+  const minTitleWidth = useScaledWidth(MIN_TITLE_WIDTH);
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: minTitleWidth }]}>
         <AppText>{title}</AppText>
         {goal.weekdays && <WeekdaysLabel weekdays={goal.weekdays} />}
       </View>
@@ -76,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  text: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.xs },
+  text: { flexGrow: 1, paddingVertical: spacing.xs },
   weekdays: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { NightSky } from '../../components/NightSky';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { getDailyQuote } from '../../domain/dailyQuote';
@@ -16,6 +15,7 @@ import { ThemeContext } from '../../theme/ThemeContext';
 import { OpenInReaderButton } from '../reader/OpenInReaderButton';
 import { DailyQuoteCard } from './DailyQuoteCard';
 import { QuoteText } from './QuoteText';
+import { SunriseBackground } from './SunriseBackground';
 
 /** Covers the longest run of rest days, on which the user does not open the app. */
 const EARLIER_DAY_OFFSETS = [-1, -2, -3];
@@ -30,7 +30,7 @@ export function InspirationScreen({ navigation }: ScreenProps<'Inspiration'>): R
     <Screen title={t('inspiration.title')} onBack={navigation.goBack}>
       <ThemeContext value={nightTheme}>
         <View style={styles.featuredQuote}>
-          <NightSky dawnOpacity={0.4} />
+          <SunriseBackground />
           <QuoteText isLarge quote={quote} />
         </View>
       </ThemeContext>

@@ -7,7 +7,14 @@ import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { SOURCE_LINE_HEIGHT_RATIO } from '../../theme/typography';
 
-const LARGE_ORIGINAL_SIZE = 26;
+const ORIGINAL_FONT_SIZES = { compact: 20, largeAndLong: 22, large: 26 };
+const MAX_SHORT_QUOTE_WORD_COUNT = 12;
+
+function chooseOriginalFontSize({ original }: Quote, isLarge: boolean): number {
+  if (!isLarge) return ORIGINAL_FONT_SIZES.compact;
+  const isLong = original.split(' ').length > MAX_SHORT_QUOTE_WORD_COUNT;
+  return isLong ? ORIGINAL_FONT_SIZES.largeAndLong : ORIGINAL_FONT_SIZES.large;
+}
 
 interface QuoteTextProps {
   quote: Quote;
@@ -20,9 +27,15 @@ export function QuoteText({ quote, isLarge = false }: QuoteTextProps): ReactNode
   const styles = useStyles();
   const { language } = useLocale();
   const translation = quote.translations[language];
+  const fontSize = chooseOriginalFontSize(quote, isLarge);
   return (
     <View style={isLarge ? styles.largeQuote : styles.quote}>
-      <AppText variant="source" align="center" accessibilityLanguage="he" style={isLarge && styles.largeOriginal}>
+      <AppText
+        variant="source"
+        align="center"
+        accessibilityLanguage="he"
+        style={{ fontSize, lineHeight: Math.round(fontSize * SOURCE_LINE_HEIGHT_RATIO) }}
+      >
         {quote.original}
       </AppText>
       {isLarge && <View style={styles.rule} />}
@@ -42,9 +55,5 @@ export function QuoteText({ quote, isLarge = false }: QuoteTextProps): ReactNode
 const useStyles = createThemedStyles(({ colors }) => ({
   quote: { gap: 6 },
   largeQuote: { gap: spacing.lg },
-  largeOriginal: {
-    fontSize: LARGE_ORIGINAL_SIZE,
-    lineHeight: Math.round(LARGE_ORIGINAL_SIZE * SOURCE_LINE_HEIGHT_RATIO),
-  },
   rule: { width: 40, height: 2, alignSelf: 'center', borderRadius: 1, backgroundColor: colors.pointsFill },
 }));

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
-import { NightSky } from '../../components/NightSky';
 import { getWeekday, type DateKey } from '../../domain/dates';
 import { useLocale } from '../../hooks/useLocale';
-import { nightTheme } from '../../theme/colors';
+import { nightTheme, type Theme } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { ThemeContext } from '../../theme/ThemeContext';
+import { SunriseBackground } from '../inspiration/SunriseBackground';
 
 const FRAME_ALPHA_HEX = '59';
+const PICTURE_THEME: Theme = { ...nightTheme, colors: { ...nightTheme.colors, accent: nightTheme.colors.pointsFill } };
 
 interface SharePictureProps extends PropsWithChildren {
   ref: Ref<ComponentRef<typeof View>>;
@@ -25,9 +26,9 @@ export function SharePicture({ ref, date, children }: SharePictureProps): ReactN
   const { t } = useTranslation();
   const { formatHebrewDate, formatWeekday } = useLocale();
   return (
-    <ThemeContext value={nightTheme}>
+    <ThemeContext value={PICTURE_THEME}>
       <View ref={ref} collapsable={false} testID="share-picture" style={styles.picture}>
-        <NightSky dawnOpacity={0.45} />
+        <SunriseBackground />
         <View style={styles.frame}>
           <View>
             <AppText variant="overline" color="textSecondary" align="center">

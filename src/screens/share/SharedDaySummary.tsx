@@ -41,8 +41,8 @@ export function SharedDaySummary({ day }: { day: SharedDay }): ReactNode {
   return (
     <View style={styles.summary}>
       <View accessible role="img" aria-label={t('common.doneOfTotal', { ...progress })} style={styles.ring}>
-        <ProgressRing ratio={ratio} size={128} strokeWidth={9}>
-          <AppText variant={progress.goalCount < 10 ? 'largeNumber' : 'number'} maxFontSizeMultiplier={1}>
+        <ProgressRing ratio={ratio} size={140} strokeWidth={9}>
+          <AppText variant={progress.goalCount < 100 ? 'largeNumber' : 'number'} maxFontSizeMultiplier={1}>
             {`${progress.doneCount}/${progress.goalCount}`}
           </AppText>
         </ProgressRing>

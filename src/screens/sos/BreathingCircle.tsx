@@ -12,12 +12,12 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useStores';
 import { BRAND_GRADIENT, ON_BRAND_COLOR } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { BreathingHalo } from './BreathingHalo';
+import { BreathingHalos } from './BreathingHalos';
 import { useBreathingTimer } from './useBreathingTimer';
 
 const CORE_SIZE = 148;
-const INNER_HALO_SIZE = 186;
-const OUTER_HALO_SIZE = 224;
+const RING_SIZE = 186;
+const HALO_SIZE = 224;
 /** Larger text would not fit in the circle. */
 const MAX_CORE_FONT_SCALE = 1.15;
 
@@ -40,13 +40,10 @@ export function BreathingCircle(): ReactNode {
       <Touchable aria-label={label} accessibilityHint={hint} onPress={timer.togglePause} style={styles.button}>
         {isMotionReduced ? (
           <View testID="breathing-ring" style={styles.ring}>
-            <ProgressRing size={INNER_HALO_SIZE} strokeWidth={8} ratio={1 - remainingSeconds / PHASE_SECONDS[phase]} />
+            <ProgressRing size={RING_SIZE} strokeWidth={8} ratio={1 - remainingSeconds / PHASE_SECONDS[phase]} />
           </View>
         ) : (
-          <>
-            <BreathingHalo timer={timer} minSize={CORE_SIZE + 24} maxSize={OUTER_HALO_SIZE} />
-            <BreathingHalo timer={timer} minSize={CORE_SIZE + 12} maxSize={INNER_HALO_SIZE} />
-          </>
+          <BreathingHalos timer={timer} />
         )}
         <LinearGradient colors={BRAND_GRADIENT} style={styles.core}>
           <AppText variant="section" maxFontSizeMultiplier={MAX_CORE_FONT_SCALE} style={styles.coreText}>
@@ -77,7 +74,7 @@ const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', gap: 2 },
-  button: { ...centered, width: OUTER_HALO_SIZE, height: OUTER_HALO_SIZE, marginBottom: spacing.xs },
+  button: { ...centered, width: HALO_SIZE, height: HALO_SIZE, marginBottom: spacing.xs },
   ring: { position: 'absolute' },
   core: { ...centered, width: CORE_SIZE, height: CORE_SIZE, paddingTop: spacing.sm, borderRadius: CORE_SIZE / 2 },
   coreText: { color: ON_BRAND_COLOR },

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { AppText } from '../../components/AppText';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Markdown } from '../../components/Markdown';
 import { Screen } from '../../components/Screen';
@@ -15,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { QuoteText } from '../inspiration/QuoteText';
 import { BreathingCircle } from './BreathingCircle';
 import { CyclingCard } from './CyclingCard';
+import { HelpNote } from './HelpNote';
 
 /** All of its state is component state, so that nothing about a visit is recorded. */
 export function SosScreen({ navigation }: ScreenProps<'Sos'>): ReactNode {
@@ -25,16 +25,7 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>): ReactNode {
   const [selectedFeeling, setSelectedFeeling] = useState<Feeling>();
 
   return (
-    <Screen
-      title={t('sos.title')}
-      onBack={navigation.goBack}
-      scrollRef={scrollRef}
-      footer={
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('sos.helpNote')}
-        </AppText>
-      }
-    >
+    <Screen title={t('sos.title')} onBack={navigation.goBack} scrollRef={scrollRef} footer={<HelpNote />}>
       <BreathingCircle />
       <CyclingCard
         items={SOS_QUOTES}
