@@ -38,23 +38,25 @@ export function createDatabase(storage: KeyValueStorage, createId: () => string)
   const enqueue = createTaskQueue();
   let generation = FIRST_GENERATION;
   let isWritable = false;
-  let hasManifest = false;
+  let isManifestStored = false;
 
   async function listKeys(prefix: string): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
   async function writeManifest(nextGeneration: string): Promise<void> {
+    // A rejected write can still take effect: iOS keeps the value in memory and stores it with the next change.
+    isManifestStored = false;
     await storage.setItem(MANIFEST_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation: nextGeneration }));
     generation = nextGeneration;
-    hasManifest = true;
+    isManifestStored = true;
     isWritable = true;
   }
 
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
     return enqueue(async () => {
       if (!isWritable) throw new Error('database is not writable: open() has not returned "ready"');
-      if (!hasManifest) await writeManifest(generation);
+      if (!isManifestStored) await writeManifest(generation);
       await write();
     });
   }
@@ -65,7 +67,7 @@ export function createDatabase(storage: KeyValueStorage, createId: () => string)
     if (manifest.status === 'valid' && manifest.value.schemaVersion > SCHEMA_VERSION) return 'newerSchema';
     if (manifest.status === 'valid' && manifest.value.generation !== undefined) {
       generation = manifest.value.generation;
-      hasManifest = isWritable = true;
+      isManifestStored = isWritable = true;
       return 'ready';
     }
     const [dataKey] = await listKeys(DATA_KEY_PREFIX);
@@ -80,7 +82,7 @@ export function createDatabase(storage: KeyValueStorage, createId: () => string)
 
   async function replaceAll(values: Iterable<NamedValue>): Promise<void> {
     // Data keys without a manifest read as damage, so an interrupted first import must leave one.
-    if (isWritable && !hasManifest) await writeManifest(generation);
+    if (isWritable && !isManifestStored) await writeManifest(generation);
     const nextGeneration = createId();
     for (const [name, text] of values) await storage.setItem(getKeyPrefix(nextGeneration) + name, text);
     await writeManifest(nextGeneration);
@@ -89,7 +91,9 @@ export function createDatabase(storage: KeyValueStorage, createId: () => string)
   async function removeStaleGenerations(): Promise<void> {
     if (!isWritable) return;
     const staleKeys = (await listKeys(DATA_KEY_PREFIX)).filter((key) => !key.startsWith(getKeyPrefix(generation)));
-    if (staleKeys.length > 0) await storage.removeItems(staleKeys);
+    if (staleKeys.length === 0) return;
+    if (!isManifestStored) await writeManifest(generation);
+    await storage.removeItems(staleKeys);
   }
 
   return {
