@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { DayTable } from '../domain/dayTable';
+import type { DayTable, MonthPartition } from '../domain/dayTable';
 import {
   achievementSchema,
   categorySchema,
@@ -10,8 +10,10 @@ import {
   monthlyFocusSchema,
   reminderSettingSchema,
   settingsSchema,
+  type DayEntry,
   type Journal,
 } from '../domain/schema';
+import { areRowsValid } from './areRowsValid';
 import type { Database, NamedValue } from './database';
 import { readJson } from './readJson';
 
@@ -22,6 +24,14 @@ export interface LoadedJournal {
   storedValues: Map<string, unknown>;
   unreadableNames: string[];
 }
+
+// Parsing the 73,000 entries of ten years row by row takes most of the launch budget. A month repeats its goal ids
+// and point values, so it is checked by column instead.
+const entryPartitionSchema = v.pipe(
+  v.record(dateKeySchema, v.custom<DayEntry[]>(Array.isArray)),
+  v.check((partition) => areRowsValid(dayEntrySchema, Object.values(partition).flat())),
+);
+const notePartitionSchema = v.record(dateKeySchema, dayNoteSchema);
 
 function listPartitions(tableName: string, table: DayTable<unknown>): [string, unknown][] {
   return Object.entries(table).map(([monthKey, partition]) => [`${tableName}:${monthKey}`, partition]);
@@ -63,10 +73,9 @@ export async function loadJournal(database: Database, initialJournal: Journal): 
 
   async function loadDayTable<Value>(
     tableName: string,
-    schema: v.GenericSchema<unknown, Value>,
+    partitionSchema: v.GenericSchema<unknown, MonthPartition<Value>>,
   ): Promise<DayTable<Value>> {
     const prefix = `${tableName}:`;
-    const partitionSchema = v.record(dateKeySchema, schema);
     const table: DayTable<Value> = {};
     const loadPartition = async (name: string): Promise<void> => {
       const partition = await loadValue(name, partitionSchema);
@@ -79,8 +88,8 @@ export async function loadJournal(database: Database, initialJournal: Journal): 
   const journal: Journal = {
     categories: (await loadValue('categories', v.array(categorySchema))) ?? initialJournal.categories,
     goals: (await loadValue('goals', v.array(goalSchema))) ?? initialJournal.goals,
-    dayEntries: await loadDayTable('dayEntries', v.array(dayEntrySchema)),
-    dayNotes: await loadDayTable('dayNotes', dayNoteSchema),
+    dayEntries: await loadDayTable('dayEntries', entryPartitionSchema),
+    dayNotes: await loadDayTable('dayNotes', notePartitionSchema),
     monthlyFocuses: (await loadValue('monthlyFocuses', v.array(monthlyFocusSchema))) ?? initialJournal.monthlyFocuses,
     achievements: (await loadValue('achievements', v.array(achievementSchema))) ?? initialJournal.achievements,
     reminderSettings:
