@@ -1,6 +1,7 @@
 import type { Language } from '../domain/language';
 import { localizeJournal } from '../domain/localizeJournal';
-import type { Settings } from '../domain/schema';
+import { parseValue } from '../domain/parseValue';
+import { settingsSchema, type Settings } from '../domain/schema';
 import type { JournalStore } from './journalStore';
 
 export interface SettingsActions {
@@ -11,6 +12,7 @@ export interface SettingsActions {
 export function createSettingsActions({ update }: JournalStore): SettingsActions {
   return {
     setLanguage: (language) => update((journal) => localizeJournal(journal, language)),
-    updateSettings: (changes) => update((journal) => ({ ...journal, settings: { ...journal.settings, ...changes } })),
+    updateSettings: (changes) =>
+      update((journal) => ({ ...journal, settings: parseValue(settingsSchema, { ...journal.settings, ...changes }) })),
   };
 }
