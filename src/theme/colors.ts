@@ -109,7 +109,7 @@ export const darkTheme: Theme = {
     evening: ['#171B25', '#2A2040'],
     night: ['#171B25', '#141C3A'],
   },
-  goldenLight: ['rgba(246, 175, 70, 0)', 'rgba(246, 175, 70, 0.16)'],
+  goldenLight: ['rgba(246, 175, 70, 0)', 'rgba(246, 175, 70, 0.13)'],
   cardShadow: '0px 8px 24px rgba(0, 0, 0, 0.25)',
   cardBorderColor: darkColors.divider,
 };
