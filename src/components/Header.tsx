@@ -1,13 +1,34 @@
-import type { ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { contentColumn, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
+import { getFontStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { HeaderDate } from './HeaderDate';
 import { IconButton } from './IconButton';
 
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+/** The large title steps down in size while it wraps, which depends on the language, text size and buttons. */
+function FittedTitle({ isCompact, children }: PropsWithChildren<{ isCompact: boolean }>): ReactNode {
+  const [fittedVariant, setFittedVariant] = useState<TextVariant>('screenTitle');
+
+  function shrinkWrappedTitle({ nativeEvent }: LayoutChangeEvent): void {
+    const maxLineHeight = Math.ceil(getFontStyle(fittedVariant, 'latin').lineHeight * MAX_FONT_SCALE) + 1;
+    if (isCompact || nativeEvent.layout.height <= maxLineHeight) return;
+    setFittedVariant(fittedVariant === 'screenTitle' ? 'title' : 'section');
+  }
+
+  return (
+    <AppText
+      role="heading"
+      variant={isCompact ? 'section' : fittedVariant}
+      numberOfLines={2}
+      onLayout={shrinkWrappedTitle}
+    >
+      {children}
+    </AppText>
+  );
+}
 
 export interface HeaderProps {
   title: string;
@@ -21,17 +42,15 @@ export interface HeaderProps {
 export function Header({ title, compactTitle, onBack, actions, isScrolled = false }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const isCompact = isScrolled || onBack !== undefined || width < MIN_WIDTH_FOR_LARGE_TITLE;
   return (
     <View style={[styles.frame, isScrolled && styles.scrolled]}>
       <View style={styles.header}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <View style={styles.text}>
           <HeaderDate />
-          <AppText role="heading" variant={isCompact ? 'section' : 'screenTitle'} numberOfLines={2}>
+          <FittedTitle key={title} isCompact={isScrolled || onBack !== undefined}>
             {(isScrolled && compactTitle) || title}
-          </AppText>
+          </FittedTitle>
         </View>
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>

@@ -53,14 +53,18 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
   snackbar: {
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.row,
     backgroundColor: colors.textPrimary,
     boxShadow: cardShadow,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  // A long action label moves to its own line instead of squeezing the message.
+  text: { flexGrow: 1, flexBasis: '62%', paddingVertical: spacing.md },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));

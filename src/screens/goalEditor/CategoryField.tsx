@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
@@ -7,6 +8,7 @@ import { listCategories } from '../../domain/categories';
 import type { CategoryChoice } from '../../domain/goalForm';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../domain/limits';
 import { useJournal } from '../../hooks/useJournal';
+import { spacing } from '../../theme/metrics';
 import type { FieldProps } from './fieldProps';
 
 export function CategoryField({ value, error, onChange }: FieldProps<CategoryChoice>): ReactNode {
@@ -27,15 +29,21 @@ export function CategoryField({ value, error, onChange }: FieldProps<CategoryCho
         />
       </ChipGroup>
       {isNew && (
-        <TextField
-          autoFocus={categories.length > 0}
-          label={t('categories.name')}
-          value={value.newName}
-          maxCodePoints={MAX_CATEGORY_NAME_LENGTH}
-          error={error}
-          onChangeText={(newName) => onChange({ newName })}
-        />
+        <View style={styles.nameField}>
+          <TextField
+            autoFocus={categories.length > 0}
+            label={t('categories.name')}
+            value={value.newName}
+            maxCodePoints={MAX_CATEGORY_NAME_LENGTH}
+            error={error}
+            onChangeText={(newName) => onChange({ newName })}
+          />
+        </View>
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  nameField: { marginTop: spacing.sm },
+});

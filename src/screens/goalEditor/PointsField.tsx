@@ -62,7 +62,7 @@ export function PointsField({ value, error, onChange }: FieldProps<string>): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.sm },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md, gap: spacing.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE, textAlign: 'center' },
 });

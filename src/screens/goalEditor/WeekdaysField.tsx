@@ -45,7 +45,7 @@ export function WeekdaysField({ value, error, onChange }: FieldProps<readonly We
                 style={styles.target}
               >
                 <View style={[styles.day, isChecked && styles.checked]}>
-                  <AppText variant="label" color={isChecked ? 'onAccent' : 'textPrimary'}>
+                  <AppText variant="label" color={isChecked ? 'onAccent' : 'textPrimary'} maxFontSizeMultiplier={1.3}>
                     {formatWeekday(weekday, 'narrow')}
                   </AppText>
                 </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +11,8 @@ import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 
 type CategoryStyle = Pick<Category, 'icon' | 'color'>;
 
+const MIN_WIDTH_FOR_ONE_COLOR_ROW = 390;
+
 export function CategoryStylePicker({
   icon: selectedIcon,
   color: selectedColor,
@@ -19,6 +21,7 @@ export function CategoryStylePicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const { categoryColors } = useTheme();
+  const colorWidth = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_COLOR_ROW ? '25%' : '12.5%';
   const tint = categoryColors[selectedColor];
   return (
     <>
@@ -31,7 +34,7 @@ export function CategoryStylePicker({
               aria-label={t(`categories.colors.${color}`)}
               aria-checked={color === selectedColor}
               onPress={() => onChange({ color })}
-              style={[styles.option, styles.colorOption]}
+              style={[styles.option, { width: colorWidth }]}
             >
               <View style={[styles.swatch, { backgroundColor: categoryColors[color] }]}>
                 {color === selectedColor && <Icon name="checkmark" color="onAccent" />}
@@ -65,7 +68,6 @@ export function CategoryStylePicker({
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   option: { minHeight: MIN_TOUCH_SIZE + 4, alignItems: 'center', justifyContent: 'center' },
-  colorOption: { width: '12.5%', minWidth: MIN_TOUCH_SIZE - 1 },
   iconOption: { width: '16.66%' },
   swatch: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   tile: {

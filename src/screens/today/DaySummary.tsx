@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -20,6 +20,10 @@ import type { ColorName } from '../../theme/colors';
 import { durationMs, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { SunArc } from './SunArc';
+
+/** Below this width, measured at the default text size, the arc shrinks to leave each figure one line. */
+const MIN_WIDTH_FOR_LARGE_ARC = 360;
+const ARC_RADIUS = { large: 56, small: 38 };
 
 interface FigureProps {
   icon: IconName;
@@ -52,6 +56,8 @@ function chooseEncouragement(t: TFunction, { doneCount, goalCount }: DayProgress
 export function DaySummary({ date }: { date: DateKey }): ReactNode {
   const { t } = useTranslation();
   const { sky, goldenLight } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isArcLarge = width / fontScale >= MIN_WIDTH_FOR_LARGE_ARC;
   const today = useToday();
   const dayPart = useDayPart();
   const { dayPoints, totalPoints, streak, ...progress } = useJournal((journal) => ({
@@ -76,12 +82,20 @@ export function DaySummary({ date }: { date: DateKey }): ReactNode {
       )}
       <View style={styles.row}>
         <View accessible role="img" aria-label={t('common.doneOfTotal', progress)}>
-          <SunArc ratio={ratio}>
-            <View style={[styles.count, { direction: 'ltr' }]}>
-              <AppText variant={progress.goalCount < 100 ? 'largeNumber' : 'number'} maxFontSizeMultiplier={1}>
+          <SunArc ratio={ratio} radius={isArcLarge ? ARC_RADIUS.large : ARC_RADIUS.small}>
+            <View style={styles.count}>
+              <AppText
+                variant={isArcLarge && progress.goalCount < 100 ? 'largeNumber' : 'number'}
+                maxFontSizeMultiplier={1}
+              >
                 {progress.doneCount}
               </AppText>
-              <AppText variant="bodyStrong" color="textSecondary" maxFontSizeMultiplier={1} style={styles.total}>
+              <AppText
+                variant={isArcLarge ? 'bodyStrong' : 'captionStrong'}
+                color="textSecondary"
+                maxFontSizeMultiplier={1}
+                style={styles.total}
+              >
                 {`/${progress.goalCount}`}
               </AppText>
             </View>
@@ -111,7 +125,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 14 },
   sky: { borderRadius: radius.card - 1, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.sm },
-  count: { flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.xs },
+  count: { direction: 'ltr', flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.xs },
   total: { writingDirection: 'ltr' },
   figures: { flexShrink: 1, gap: 3 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -7,18 +7,21 @@ import { useTimedValue } from '../../hooks/useTimedValue';
 import { durationMs } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
-const RADIUS = 56;
 const STROKE_WIDTH = 11;
 const HALO_RADIUS = 16;
-const CENTER = RADIUS + HALO_RADIUS;
-const SIZE = CENTER * 2;
-const START_X = CENTER - RADIUS;
-const END_X = CENTER + RADIUS;
-const UPPER_HALF = `M ${START_X} ${CENTER} A ${RADIUS} ${RADIUS} 0 0 1 ${END_X} ${CENTER}`;
-const LOWER_HALF = `M ${START_X} ${CENTER} A ${RADIUS} ${RADIUS} 0 0 0 ${END_X} ${CENTER}`;
+
+interface SunArcProps extends PropsWithChildren {
+  ratio: number;
+  radius: number;
+}
 
 /** The sun travels the arc as `ratio` goes from 0 to 1, and flares once when it arrives. */
-export function SunArc({ ratio, children }: PropsWithChildren<{ ratio: number }>): ReactNode {
+export function SunArc({ ratio, radius, children }: SunArcProps): ReactNode {
+  const center = radius + HALO_RADIUS;
+  const size = center * 2;
+  const square = { width: size, height: size };
+  const upperHalfPath = `M ${HALO_RADIUS} ${center} a ${radius} ${radius} 0 0 1 ${radius * 2} 0`;
+  const lowerHalfPath = `M ${HALO_RADIUS} ${center} a ${radius} ${radius} 0 0 0 ${radius * 2} 0`;
   const { colors } = useTheme();
   const { directionSign } = useLocale();
   const progress = useTimedValue(ratio, durationMs.fill, 0);
@@ -37,28 +40,43 @@ export function SunArc({ ratio, children }: PropsWithChildren<{ ratio: number }>
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 180}deg` }] }));
   const flareStyle = useAnimatedStyle(() => ({
     opacity: Math.sin(flare.get() * Math.PI) * 0.6,
-    transform: [{ translateX: RADIUS }, { scale: 0.2 + flare.get() * 0.8 }],
+    transform: [{ translateX: radius }, { scale: 0.2 + flare.get() * 0.8 }],
   }));
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { width: size, height: center + HALO_RADIUS }]}>
       <View style={[StyleSheet.absoluteFill, { transform: [{ scaleX: directionSign }] }]}>
-        <Svg width={SIZE} height={CENTER + HALO_RADIUS}>
-          <Path d={UPPER_HALF} stroke={colors.divider} strokeWidth={STROKE_WIDTH} strokeLinecap="round" fill="none" />
-          <Circle cx={START_X} cy={CENTER} r={STROKE_WIDTH / 2} fill={colors.accent} />
+        <Svg width={size} height={center + HALO_RADIUS}>
+          <Path
+            d={upperHalfPath}
+            stroke={colors.divider}
+            strokeWidth={STROKE_WIDTH}
+            strokeLinecap="round"
+            fill="none"
+          />
+          <Circle cx={HALO_RADIUS} cy={center} r={STROKE_WIDTH / 2} fill={colors.accent} />
         </Svg>
-        <View style={styles.upperHalf}>
-          <Animated.View style={[styles.dial, rotationStyle]}>
-            <Svg width={SIZE} height={SIZE}>
-              <Path d={LOWER_HALF} stroke={colors.accent} strokeWidth={STROKE_WIDTH} fill="none" />
+        <View style={[styles.layer, styles.clipped, { width: size, height: center }]}>
+          <Animated.View style={[styles.layer, square, rotationStyle]}>
+            <Svg {...square}>
+              <Path d={lowerHalfPath} stroke={colors.accent} strokeWidth={STROKE_WIDTH} fill="none" />
             </Svg>
           </Animated.View>
         </View>
-        <Animated.View style={[styles.dial, styles.flare, { backgroundColor: colors.pointsFill }, flareStyle]} />
-        <Animated.View style={[styles.dial, rotationStyle]}>
-          <Svg width={SIZE} height={SIZE}>
-            <Circle cx={START_X} cy={CENTER} r={HALO_RADIUS} fill={colors.pointsFill} opacity={0.28} />
-            <Circle cx={START_X} cy={CENTER} r={9.5} fill={colors.pointsFill} stroke={colors.card} strokeWidth={2.5} />
+        <Animated.View
+          style={[styles.layer, square, { borderRadius: center, backgroundColor: colors.pointsFill }, flareStyle]}
+        />
+        <Animated.View style={[styles.layer, square, rotationStyle]}>
+          <Svg {...square}>
+            <Circle cx={HALO_RADIUS} cy={center} r={HALO_RADIUS} fill={colors.pointsFill} opacity={0.28} />
+            <Circle
+              cx={HALO_RADIUS}
+              cy={center}
+              r={9.5}
+              fill={colors.pointsFill}
+              stroke={colors.card}
+              strokeWidth={2.5}
+            />
           </Svg>
         </Animated.View>
       </View>
@@ -68,8 +86,7 @@ export function SunArc({ ratio, children }: PropsWithChildren<{ ratio: number }>
 }
 
 const styles = StyleSheet.create({
-  frame: { width: SIZE, height: CENTER + HALO_RADIUS, alignItems: 'center', justifyContent: 'flex-end' },
-  upperHalf: { position: 'absolute', top: 0, width: SIZE, height: CENTER, overflow: 'hidden' },
-  dial: { position: 'absolute', top: 0, width: SIZE, height: SIZE },
-  flare: { borderRadius: CENTER },
+  frame: { alignItems: 'center', justifyContent: 'flex-end' },
+  layer: { position: 'absolute', top: 0 },
+  clipped: { overflow: 'hidden' },
 });
