@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useIsFocused } from '@react-navigation/native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useUnsavedGoal } from './useGoalDraft';
 

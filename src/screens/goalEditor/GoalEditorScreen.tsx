@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
@@ -12,8 +13,8 @@ import { createGoalForm, toGoalForm, toGoalInput, validateGoalForm, type GoalFor
 import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
 import { findLiveRow } from '../../domain/rows';
 import { useJournal } from '../../hooks/useJournal';
-import { useScrollRef } from '../../hooks/useScrollRef';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useScrollRef } from '../../hooks/useScrollRef';
 import { useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { useTryAction } from '../../hooks/useTryAction';
@@ -22,6 +23,7 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { CategoryField } from './CategoryField';
 import { PointsField } from './PointsField';
 import { translateGoalFormErrors } from './translateGoalFormErrors';
+import { useErrorScroll } from './useErrorScroll';
 import { useGoalDraft } from './useGoalDraft';
 import { WeekdaysField } from './WeekdaysField';
 
@@ -41,6 +43,7 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
   const [form, setForm] = useState(draft ?? initialForm);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSaved = useRef(false);
+  const { trackField, scrollToFirstError } = useErrorScroll(scrollRef);
   const leaveScreen = useLeaveGuard(draft !== undefined, () => setDraft(undefined));
   const errors = validateGoalForm(form);
   const messages = translateGoalFormErrors(t, isSubmitted ? errors : {});
@@ -57,7 +60,7 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
     setIsSubmitted(true);
     if (Object.keys(errors).length > 0) {
       services.haptics.play('error');
-      if (errors.title || errors.category) scrollRef.current?.scrollTo({ y: 0 });
+      scrollToFirstError(errors);
       return;
     }
     if (!tryAction(() => goals.saveGoal(toGoalInput(form), goalId))) return;
@@ -104,21 +107,27 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
         error={messages.title}
         onChangeText={(title) => updateForm({ title })}
       />
-      <CategoryField
-        value={form.category}
-        error={messages.category}
-        onChange={(category) => updateForm({ category })}
-      />
-      <PointsField
-        value={form.pointsText}
-        error={messages.points}
-        onChange={(pointsText) => updateForm({ pointsText })}
-      />
-      <WeekdaysField
-        value={form.weekdays}
-        error={messages.weekdays}
-        onChange={(weekdays) => updateForm({ weekdays })}
-      />
+      <View onLayout={trackField('category')}>
+        <CategoryField
+          value={form.category}
+          error={messages.category}
+          onChange={(category) => updateForm({ category })}
+        />
+      </View>
+      <View onLayout={trackField('points')}>
+        <PointsField
+          value={form.pointsText}
+          error={messages.points}
+          onChange={(pointsText) => updateForm({ pointsText })}
+        />
+      </View>
+      <View onLayout={trackField('weekdays')}>
+        <WeekdaysField
+          value={form.weekdays}
+          error={messages.weekdays}
+          onChange={(weekdays) => updateForm({ weekdays })}
+        />
+      </View>
       <ListCard>
         <SwitchRow
           title={t('goalEditor.active')}
