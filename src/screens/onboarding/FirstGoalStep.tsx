@@ -4,8 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NightScreen } from '../../components/NightScreen';
 import { TextField } from '../../components/TextField';
-import { createGoalForm, toGoalInput, validateGoalForm } from '../../domain/goalForm';
+import { createGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goalForm';
 import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
+import { useDraft } from '../../hooks/useDraft';
 import { useJournal } from '../../hooks/useJournal';
 import { useStores } from '../../hooks/useStores';
 import { useTryAction } from '../../hooks/useTryAction';
@@ -19,7 +20,9 @@ export function FirstGoalStep({ onBack }: { onBack(): void }): ReactNode {
   const tryAction = useTryAction();
   const categories = useJournal((journal) => journal.categories);
   const hasGoals = useJournal((journal) => journal.goals.length > 0);
-  const [form, setForm] = useState(() => createGoalForm(categories));
+  // A draft outlives this step, so going back loses nothing that was typed.
+  const [draft, setDraft] = useDraft<GoalForm>('firstGoal');
+  const form = draft ?? createGoalForm(categories);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasOwnGoal = form.title.trim() !== '';
   const errors = hasOwnGoal ? validateGoalForm(form) : {};
@@ -29,6 +32,7 @@ export function FirstGoalStep({ onBack }: { onBack(): void }): ReactNode {
     setIsSubmitted(true);
     if (Object.keys(errors).length > 0) return;
     if (hasOwnGoal && !tryAction(() => goals.saveGoal(toGoalInput(form)))) return;
+    setDraft(undefined);
     settings.updateSettings({ onboardingDone: true });
   }
 
@@ -56,13 +60,13 @@ export function FirstGoalStep({ onBack }: { onBack(): void }): ReactNode {
         value={form.title}
         maxCodePoints={MAX_GOAL_TITLE_LENGTH}
         error={messages.title}
-        onChangeText={(title) => setForm({ ...form, title })}
+        onChangeText={(title) => setDraft({ ...form, title })}
       />
       {hasOwnGoal && (
         <CategoryField
           value={form.category}
           error={messages.category}
-          onChange={(category) => setForm({ ...form, category })}
+          onChange={(category) => setDraft({ ...form, category })}
         />
       )}
       <StarterPackages />
