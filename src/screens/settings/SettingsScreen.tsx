@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -10,6 +11,7 @@ import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '../../domain/language';
 import { REGIONS } from '../../domain/region';
 import { APPEARANCES } from '../../domain/schema';
 import { useJournal } from '../../hooks/useJournal';
+import { useScrollRef } from '../../hooks/useScrollRef';
 import { useStores } from '../../hooks/useStores';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
@@ -23,8 +25,11 @@ export function SettingsScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const { setLanguage, updateSettings } = useStores().settings;
   const settings = useJournal((journal) => journal.settings);
+  const scrollRef = useScrollRef();
+  useScrollToTop(scrollRef);
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('settings.title')}
       actions={<IconButton icon="help" label={t('help.title')} onPress={() => navigate('Help')} />}
     >
