@@ -30,8 +30,6 @@ export const sectionEntrySchema = v.object({
   part: v.optional(bilingualSchema),
   /** The address within the part, such as `23` or `2a`, or the title of a section without an address. */
   label: v.optional(bilingualSchema),
-  /** The number of the first segment, where it is not 1. */
-  firstSegmentNumber: v.optional(countSchema),
 });
 
 export const savedSectionSchema = v.object({
@@ -40,6 +38,8 @@ export const savedSectionSchema = v.object({
   heText: v.array(v.string()),
   enText: v.array(v.string()),
   credits: v.optional(v.array(creditSchema)),
+  /** The number of the first segment, where it is not 1. */
+  firstSegmentNumber: v.optional(countSchema),
 });
 
 export type Bilingual = v.InferOutput<typeof bilingualSchema>;
@@ -47,3 +47,7 @@ export type Credit = v.InferOutput<typeof creditSchema>;
 export type SavedBook = v.InferOutput<typeof savedBookSchema>;
 export type SectionEntry = v.InferOutput<typeof sectionEntrySchema>;
 export type SavedSection = v.InferOutput<typeof savedSectionSchema>;
+
+export function getBookTitle({ title, heTitle }: SavedBook): Bilingual {
+  return { en: title, he: heTitle || title };
+}
