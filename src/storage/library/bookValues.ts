@@ -9,7 +9,7 @@ import {
   type SectionEntry,
 } from '../../domain/library/savedBookSchema';
 import type { Database } from '../database';
-import { readSplitValue } from './splitValue';
+import { readSplitValue, removeValuesWithPrefix } from './splitValue';
 
 const BOOK_PREFIX = 'library:book:';
 
@@ -49,4 +49,10 @@ export function readSectionEntries(database: Database, title: string): Promise<S
 
 export function readPage(database: Database, title: string, pageIndex: number): Promise<SavedSection[] | null> {
   return readSplitValue(database, getValueName(title, `page:${pageIndex}`), pageSchema);
+}
+
+export async function removeBook(database: Database, title: string): Promise<void> {
+  // The record goes first, so an interruption cannot leave an incomplete book listed as saved.
+  await database.remove([getValueName(title, 'saved')]);
+  await removeValuesWithPrefix(database, getValueName(title, ''));
 }

@@ -52,3 +52,7 @@ export async function readSplitValue<Schema extends v.GenericSchema>(
   const result = await readJson(() => readPieces(database, name), schema);
   return result.status === 'valid' ? result.value : null;
 }
+
+export async function removeValuesWithPrefix(database: Database, prefix: string): Promise<void> {
+  await database.remove((await database.listNames()).filter((name) => name.startsWith(prefix)));
+}
