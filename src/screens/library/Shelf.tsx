@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import type { CategoryColor } from '../../domain/categoryStyle';
+import { SHELF } from '../../domain/library/shelf';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { TileGrid, useColumnCount } from './TileGrid';
+import { useTextLanguages } from './useLibrary';
+
+const MIN_COVER_WIDTH = 92;
+const COVER_ALPHA_HEX = '24';
+const COVER_COLORS: readonly CategoryColor[] = ['blue', 'gold', 'green', 'teal', 'purple', 'pink'];
+
+/** The books for self-reckoning, drawn as covers. It needs no catalog, so it shows at once. */
+export function Shelf(): ReactNode {
+  const navigation = useAppNavigation();
+  const { categoryColors } = useTheme();
+  const { primary } = useTextLanguages();
+  return (
+    <TileGrid columnCount={Math.min(useColumnCount(MIN_COVER_WIDTH), 3)}>
+      {SHELF.map(({ bookTitle, name }, index) => {
+        const tint = categoryColors[COVER_COLORS[index] ?? 'slate'];
+        return (
+          <Touchable
+            key={bookTitle}
+            aria-label={name[primary]}
+            onPress={() => navigation.navigate('Book', { bookTitle })}
+            style={[styles.cover, { backgroundColor: tint + COVER_ALPHA_HEX }]}
+          >
+            <View style={[styles.spine, { backgroundColor: tint }]} />
+            <View style={styles.titles}>
+              <View style={styles.hebrewTitle}>
+                <AppText variant="cardTitle" align="center">
+                  {name.he.replace(' ', '\n')}
+                </AppText>
+              </View>
+              <View style={[styles.rule, { backgroundColor: tint }]} />
+              <View style={styles.englishTitle}>
+                <AppText variant="caption" align="center">
+                  {name.en}
+                </AppText>
+              </View>
+            </View>
+          </Touchable>
+        );
+      })}
+    </TileGrid>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    borderTopStartRadius: spacing.xs,
+    borderBottomStartRadius: spacing.xs,
+  },
+  spine: { width: 6 },
+  titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 6, paddingVertical: spacing.sm },
+  hebrewTitle: { minHeight: 48, justifyContent: 'center' },
+  englishTitle: { minHeight: 36, justifyContent: 'center' },
+  rule: { width: 20, height: 1, alignSelf: 'center' },
+});
