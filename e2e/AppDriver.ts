@@ -65,13 +65,16 @@ export class AppDriver {
         type,
         touchPoints: [{ x: x + width / 2, y: y + height / 2 + offset }],
       });
-    await sendTouch('touchStart', 0);
-    await this.page.waitForTimeout(holdMs);
+    const touchStarted = sendTouch('touchStart', 0);
+    // A swipe does not wait for the acknowledgement, because a slow one would turn it into a long press.
+    if (holdMs > 0) await touchStarted.then(() => this.page.waitForTimeout(holdMs));
     for (let step = 1; step <= 10 && distance !== 0; step++) {
       await sendTouch('touchMove', (distance * step) / 10);
       await this.page.waitForTimeout(50);
     }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    // Unlike a phone, Chromium follows a stationary hold with a click, which lands on the screen that the hold opened.
+    const type = distance === 0 ? 'touchCancel' : 'touchEnd';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
     await this.page.waitForTimeout(SETTLE_MS);
   }
 
