@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { groupGoalsByCategory } from '../../domain/goalVisibility';
 import { listLiveRows } from '../../domain/rows';
+import { useDeferredSections } from '../../hooks/useDeferredSections';
 import { useJournal } from '../../hooks/useJournal';
 import { useScrollRef } from '../../hooks/useScrollRef';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,6 +25,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
   const goals = useJournal((journal) => listLiveRows(journal.goals));
   const activeGoals = goals.filter((goal) => goal.active);
   const inactiveGoals = goals.filter((goal) => !goal.active);
+  const sections = useDeferredSections(groupGoalsByCategory(activeGoals, categories));
 
   return (
     <Screen title={t('categories.title')} onBack={navigation.goBack} scrollRef={scrollRef}>
@@ -35,7 +37,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
         <Button variant="secondary" icon="add" label={t('categories.new')} onPress={() => editCategory()} />
       </Section>
       <Section title={t('categories.goalsHeading')} variant="section">
-        {groupGoalsByCategory(activeGoals, categories).map((section) => (
+        {sections.map((section) => (
           <GoalList key={section.category.id} title={section.category.name} goals={section.goals} />
         ))}
         {inactiveGoals.length > 0 && <GoalList title={t('categories.inactiveGoals')} goals={inactiveGoals} />}

@@ -9,6 +9,7 @@ import type { DateKey } from '../../domain/dates';
 import { getAwardedPoints } from '../../domain/entries';
 import { groupGoalsByCategory, listVisibleGoals } from '../../domain/goalVisibility';
 import type { Goal } from '../../domain/schema';
+import { useDeferredSections } from '../../hooks/useDeferredSections';
 import { useJournal } from '../../hooks/useJournal';
 import { useTheme } from '../../theme/ThemeContext';
 import { FocusBadge } from '../focus/FocusBadge';
@@ -44,8 +45,9 @@ export function DayGoals({ date, isReadOnly = false, emptyState }: DayGoalsProps
   const { categoryColors } = useTheme();
   const visibleGoals = useJournal((journal) => listVisibleGoals(journal, date));
   const categories = useJournal((journal) => journal.categories);
+  const sections = useDeferredSections(groupGoalsByCategory(visibleGoals, categories));
   if (visibleGoals.length === 0) return emptyState;
-  return groupGoalsByCategory(visibleGoals, categories).map(({ category, goals }) => (
+  return sections.map(({ category, goals }) => (
     <Section
       key={category.id}
       variant="section"
@@ -54,7 +56,7 @@ export function DayGoals({ date, isReadOnly = false, emptyState }: DayGoalsProps
       trailing={
         <>
           <FocusBadge categoryId={category.id} date={date} />
-          <DoneCount goals={goals} date={date} />
+          <DoneCount goals={visibleGoals.filter((goal) => goal.categoryId === category.id)} date={date} />
         </>
       }
     >
