@@ -10,6 +10,7 @@ import { spacing } from '../../theme/metrics';
 import { PinDots } from './PinDots';
 import { PinPad, type ActionKey } from './PinPad';
 
+const MIN_HEIGHT_FOR_LOGO = 660;
 const MIN_HEIGHT_FOR_LARGE_PAD = 800;
 
 export interface PinFormProps {
@@ -26,7 +27,8 @@ export interface PinFormProps {
 export function PinForm({ title, hint, countdown, alternativeKey, onSubmit }: PinFormProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_PAD;
+  const { height } = useWindowDimensions();
+  const isCompact = height < MIN_HEIGHT_FOR_LARGE_PAD;
   const [pin, setPin] = useState('');
   const [error, setError] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -65,7 +67,7 @@ export function PinForm({ title, hint, countdown, alternativeKey, onSubmit }: Pi
 
   return (
     <View style={[styles.form, isCompact && styles.compactForm]}>
-      {!isCompact && <Logo size={64} />}
+      {height >= MIN_HEIGHT_FOR_LOGO && <Logo size={isCompact ? 48 : 64} />}
       <AppText role="heading" variant={isCompact ? 'section' : 'title'} align="center">
         {title}
       </AppText>
@@ -95,7 +97,7 @@ export function PinForm({ title, hint, countdown, alternativeKey, onSubmit }: Pi
 }
 
 const styles = StyleSheet.create({
-  form: { alignItems: 'center', gap: spacing.md },
+  form: { alignItems: 'center', gap: spacing.lg },
   compactForm: { gap: spacing.sm },
   // Fits two lines of message, so the keys do not move when an error appears.
   status: { minHeight: 66, alignItems: 'center', gap: spacing.sm },

@@ -6,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
+const KEY_ALPHA_HEX = '1F';
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -84,7 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.xxl },
   key: { width: 76, height: 76, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   compactKey: { width: 62, height: 62 },
-  digitKey: { backgroundColor: colors.cardMuted },
+  digitKey: { backgroundColor: colors.textPrimary + KEY_ALPHA_HEX },
   primaryKey: { backgroundColor: colors.pointsFill },
   digit: { fontSize: 30, lineHeight: 36 },
 }));
