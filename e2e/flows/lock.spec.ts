@@ -31,7 +31,7 @@ test('a forgotten PIN leads to a first run', async ({ app }) => {
   await app.restart();
 
   await app.tap('Forgot your PIN?');
-  await app.fill('Type DELETE to confirm', 'DELETE');
+  await app.fill('Type “DELETE” to confirm', 'DELETE');
   await app.tap('Delete everything');
 
   await expect(app.find('Begin')).toBeVisible();

@@ -136,7 +136,7 @@ describe('forgotten PIN', () => {
   it('erases the journal and the PIN', async () => {
     const { press, fill, restart } = await renderLocked({ scenario: 'sample' });
     await press('Forgot your PIN?');
-    await fill('Type DELETE to confirm', 'DELETE');
+    await fill('Type “DELETE” to confirm', 'DELETE');
 
     await press('Delete everything');
     await restart();
