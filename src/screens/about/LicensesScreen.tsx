@@ -9,18 +9,22 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { ScreenFrame } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { FONT_NOTICES, getLicenseParagraphs, LIBRARY_NOTICES, type LicenseNotice } from '../../content/licenseNotices';
+import { useLocale } from '../../hooks/useLocale';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/routes';
 import { contentColumn, spacing } from '../../theme/metrics';
 
 function LicenseSheet({ notice }: { notice: LicenseNotice }): ReactNode {
+  // License texts are in English, so they align left in every interface language.
+  const align = useLocale().direction === 'rtl' ? 'end' : 'start';
   return (
     <Sheet title={notice.name}>
-      {/* License texts are in English in every interface language. */}
-      <View accessibilityLanguage="en" style={[styles.licenseText, { direction: 'ltr' }]}>
-        <AppText variant="captionStrong">{notice.copyright}</AppText>
+      <View accessibilityLanguage="en" style={styles.licenseText}>
+        <AppText variant="captionStrong" align={align}>
+          {notice.copyright}
+        </AppText>
         {getLicenseParagraphs(notice).map((paragraph, index) => (
-          <AppText key={index} variant="caption" color="textSecondary">
+          <AppText key={index} variant="caption" color="textSecondary" align={align}>
             {paragraph}
           </AppText>
         ))}
