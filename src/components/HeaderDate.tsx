@@ -10,9 +10,6 @@ import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { OccasionIcon } from './OccasionIcon';
 
-const TWO_LINE_HEIGHT = 30;
-const LAYOUT_HEIGHT = 18;
-
 /** Today's Hebrew date, with its occasion beside it or, when that does not fit, under it. */
 export const HeaderDate = memo(function HeaderDate({ align }: { align?: 'center' }): ReactNode {
   const { t } = useTranslation();
@@ -39,14 +36,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
+    alignContent: 'flex-end',
     columnGap: spacing.sm,
-    // A second line extends into the header's padding and the title's leading, so the header keeps its height.
-    minHeight: TWO_LINE_HEIGHT,
+    // A second line extends into the header's padding and the title's leading, instead of moving the content down.
+    minHeight: 27,
     marginTop: -spacing.sm,
-    marginBottom: LAYOUT_HEIGHT - TWO_LINE_HEIGHT + spacing.sm,
+    marginBottom: -1,
   },
-  centered: { justifyContent: 'center' },
+  centered: { justifyContent: 'center', alignContent: 'center', marginTop: 0 },
   date: { lineHeight: 16 },
   occasion: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1, fontSize: 12, lineHeight: 14 },

@@ -9,7 +9,7 @@ export function Legend({ items }: { items: { mark: ReactNode; label: string }[] 
     <View aria-hidden style={styles.legend}>
       {items.map(({ mark, label }) => (
         <View key={label} style={styles.item}>
-          {mark}
+          <View style={styles.mark}>{mark}</View>
           <AppText variant="caption" color="textSecondary" style={styles.label}>
             {label}
           </AppText>
@@ -20,7 +20,15 @@ export function Legend({ items }: { items: { mark: ReactNode; label: string }[] 
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg, rowGap: 6 },
-  item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  item: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingEnd: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  mark: { width: spacing.lg, alignItems: 'center' },
   label: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export interface GoalCompletion {
 /** `open` is a scheduled today that is not done yet. */
 export type GoalDayStatus = 'done' | 'missed' | 'open' | 'unscheduled';
 
-export interface GoalWeek extends GoalCompletion {
+export interface GoalWeek {
   /** A Sunday. */
   startDate: DateKey;
   /** Indexed by weekday. The current week ends with today. */
@@ -42,9 +42,7 @@ const RECENT_WEEK_COUNT = 6;
 function listStatuses(journal: Journal, goal: Goal, startDate: DateKey, endDate: DateKey): GoalDayStatus[] {
   return listDates(startDate, endDate).map((date) => {
     // `isGoalDone` would index the entries of every goal on every day of the range.
-    for (const entry of getDayEntries(journal, date)) {
-      if (entry.goalId === goal.id && entry.done) return 'done';
-    }
+    if (getDayEntries(journal, date).some((entry) => entry.goalId === goal.id && entry.done)) return 'done';
     return isGoalScheduled(goal, date) ? 'missed' : 'unscheduled';
   });
 }
@@ -97,8 +95,7 @@ function listRecentWeeks(statuses: GoalDayStatus[], sunday: DateKey): GoalWeek[]
   const recentWeekCount = Math.min(weekCount, RECENT_WEEK_COUNT);
   return Array.from({ length: recentWeekCount }, (_, index) => {
     const dayIndex = (weekCount - recentWeekCount + index) * WEEKDAYS.length;
-    const weekStatuses = statuses.slice(dayIndex, dayIndex + WEEKDAYS.length);
-    return { ...countCompletion(weekStatuses), startDate: addDays(sunday, dayIndex), statuses: weekStatuses };
+    return { startDate: addDays(sunday, dayIndex), statuses: statuses.slice(dayIndex, dayIndex + WEEKDAYS.length) };
   });
 }
 

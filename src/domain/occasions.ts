@@ -16,7 +16,8 @@ export function listOccasions(date: DateKey, region: Region): Occasion[] {
   const omerDay = findOmerDay(date);
   if (holidayKey) occasions.push({ kind: 'holiday', key: holidayKey });
   if (isRoshChodesh(date, region)) occasions.push({ kind: 'roshChodesh' });
-  if (omerDay) occasions.push({ kind: 'omer', day: omerDay });
+  // The name Lag BaOmer is itself the count.
+  if (omerDay && holidayKey !== 'lagBaomer') occasions.push({ kind: 'omer', day: omerDay });
   if (getWeekday(date) === SHABBAT && !isYomTov(date, region) && holidayKey !== 'cholHamoed') {
     occasions.push({ kind: 'parashah', keys: getWeeklyReading(date, region) });
   }

@@ -56,8 +56,6 @@ export const diary = {
     since: 'Since {{date}}',
     paused: 'This goal is paused. Paused days are not counted.',
     removed: 'Removed on {{date}}. Its history stays.',
-    currentStreak: 'Current streak',
-    bestStreak: 'Best streak',
     weekdays: 'By day of the week',
     steadiestDay: 'Steadiest day: {{day}}',
     recentWeeks: 'Recent weeks',

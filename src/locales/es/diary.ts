@@ -61,8 +61,6 @@ export const diary: Translation<'es'>['diary'] = {
     since: 'Desde el {{date}}',
     paused: 'Esta meta está en pausa. Los días en pausa no cuentan.',
     removed: 'Se eliminó el {{date}}. Su historial se conserva.',
-    currentStreak: 'Racha actual',
-    bestStreak: 'Mejor racha',
     weekdays: 'Por día de la semana',
     steadiestDay: 'Día más constante: {{day}}',
     recentWeeks: 'Últimas semanas',

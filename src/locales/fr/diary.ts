@@ -62,8 +62,6 @@ export const diary: Translation<'fr'>['diary'] = {
     since: 'Depuis le {{date}}',
     paused: 'Cet objectif est en pause. Ces jours ne comptent pas.',
     removed: 'Supprimé le {{date}}. Son historique est conservé.',
-    currentStreak: 'Série en cours',
-    bestStreak: 'Meilleure série',
     weekdays: 'Par jour de la semaine',
     steadiestDay: 'Jour le plus régulier : {{day}}',
     recentWeeks: 'Dernières semaines',

@@ -61,8 +61,6 @@ export const diary: Translation<'he'>['diary'] = {
     since: 'מאז {{date}}',
     paused: 'היעד מושהה. ימי ההשהיה אינם נספרים.',
     removed: 'תאריך ההסרה: {{date}}. ההיסטוריה נשמרת.',
-    currentStreak: 'רצף נוכחי',
-    bestStreak: 'רצף שיא',
     weekdays: 'לפי ימי השבוע',
     steadiestDay: 'היום היציב ביותר: {{day}}',
     recentWeeks: 'השבועות האחרונים',

@@ -64,8 +64,6 @@ export const diary: Translation<'ru'>['diary'] = {
     since: 'С {{date}}',
     paused: 'Цель на паузе. Дни паузы не учитываются.',
     removed: 'Удалена {{date}}. Её история сохранена.',
-    currentStreak: 'Текущая серия',
-    bestStreak: 'Лучшая серия',
     weekdays: 'По дням недели',
     steadiestDay: 'Самый стабильный день: {{day}}',
     recentWeeks: 'Последние недели',

@@ -11,6 +11,7 @@ import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useJournalWhileFocused } from '../progress/useJournalWhileFocused';
 import { GoalOverview } from './GoalOverview';
 import { RecentWeeks } from './RecentWeeks';
 import { WeekdayPattern } from './WeekdayPattern';
@@ -26,7 +27,7 @@ function GoalStateNotice({ goal: { active, deletedAt } }: { goal: Goal }): React
 function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const journal = useJournal((currentJournal) => currentJournal);
+  const journal = useJournalWhileFocused();
   const statistics = useMemo(() => getGoalStatistics(journal, goal, today), [journal, goal, today]);
   const { current, best } = statistics.streaks;
   return (
@@ -39,9 +40,9 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         <>
           <StatTileRow>
             {goal.deletedAt === null && (
-              <StatTile icon="flame" iconColor="streak" value={current} label={t('diary.goal.currentStreak')} />
+              <StatTile icon="flame" iconColor="streak" value={current} label={t('progress.currentStreak')} />
             )}
-            <StatTile icon="trophy" iconColor="pointsText" value={best} label={t('diary.goal.bestStreak')} />
+            <StatTile icon="trophy" iconColor="pointsText" value={best} label={t('progress.bestStreak')} />
           </StatTileRow>
           <WeekdayPattern weekdays={statistics.weekdays} />
           <RecentWeeks weeks={statistics.recentWeeks} />

@@ -34,7 +34,7 @@ function CompletionMark({ ratio, size, children }: PropsWithChildren<{ ratio: nu
 }
 
 function NoteBadge({ size }: { size: number }): ReactNode {
-  return <Icon name="pencil" size={size} tint={useTheme().categoryColors.purple} />;
+  return <Icon name="document-text" size={size} tint={useTheme().categoryColors.purple} />;
 }
 
 export function CalendarDay({ day, dayOfMonth }: { day: HistoryDay; dayOfMonth: number }): ReactNode {

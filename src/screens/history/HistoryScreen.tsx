@@ -6,16 +6,16 @@ import { Screen } from '../../components/Screen';
 import { StatTile, StatTileRow } from '../../components/StatTile';
 import { getHebrewMonth } from '../../domain/hebrewCalendar';
 import { findHistoryStartDate, listHistoryDays, summarizeHistoryDays } from '../../domain/history';
-import { useJournal } from '../../hooks/useJournal';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useJournalWhileFocused } from '../progress/useJournalWhileFocused';
 import { MonthCalendar } from './MonthCalendar';
 import { OccasionList } from './OccasionList';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const journal = useJournal((currentJournal) => currentJournal);
+  const journal = useJournalWhileFocused();
   const [month, setMonth] = useState(() => getHebrewMonth(today));
   const days = useMemo(() => listHistoryDays(journal, month), [journal, month]);
   const { activeDayCount, fullDayCount, points } = summarizeHistoryDays(days);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,6 +11,7 @@ import type { HistoryDay, MonthRange } from '../../domain/history';
 import { useLocale } from '../../hooks/useLocale';
 import { useOverlays } from '../../hooks/useOverlays';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/ThemeContext';
 import { CalendarDay, CalendarLegend } from './CalendarDay';
 import { MonthPickerSheet } from './MonthPickerSheet';
 import { Stepper } from './Stepper';
@@ -24,6 +25,7 @@ interface MonthCalendarProps {
 
 export function MonthCalendar({ month, range, days, onChangeMonth }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatMonthAndYear } = useLocale();
   const { openOverlay } = useOverlays();
 
@@ -62,12 +64,14 @@ export function MonthCalendar({ month, range, days, onChangeMonth }: MonthCalend
       <View style={styles.grid}>
         <MonthGrid month={month} renderDay={renderDay} />
       </View>
-      <CalendarLegend />
+      <View style={styles.legend}>
+        <CalendarLegend />
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: spacing.md, paddingBottom: spacing.lg },
   monthButton: {
     minHeight: MIN_TOUCH_SIZE,
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
   monthName: { flexShrink: 1 },
   // The grid takes most of the card's padding, so a day is 44 wide from a screen width of 360.
   grid: { marginHorizontal: -spacing.sm },
-});
+  legend: { paddingTop: spacing.md, paddingHorizontal: spacing.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

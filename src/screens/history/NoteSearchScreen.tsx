@@ -64,7 +64,7 @@ export function NoteSearchScreen({ navigation }: ScreenProps<'NoteSearch'>): Rea
 }
 
 const styles = StyleSheet.create({
-  search: { ...contentColumn, gap: spacing.lg, paddingVertical: spacing.xs },
+  search: { ...contentColumn, gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   count: { paddingHorizontal: spacing.xs },
   list: { ...contentColumn, flex: 1, paddingHorizontal: 0 },
   results: { paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.xxl },

@@ -29,12 +29,11 @@ function NoteEditor({ date, onBack }: { date: DateKey; onBack(): void }): ReactN
   const { text, hasUnsavedText, changeText } = useNoteEditor(date);
   const isEditable = isEditableDate(date, useToday());
   const prompt = getReflectionPrompt(date, language);
-  const header = { title: formatWeekdayAndDate(date), onBack };
 
   // Midnight can move the day out of the edit window while it is on screen.
   if (!isEditable) {
     return (
-      <Screen {...header}>
+      <Screen title={formatWeekdayAndDate(date)} onBack={onBack}>
         <Notice
           tone="warning"
           icon="lock-closed"
@@ -48,14 +47,20 @@ function NoteEditor({ date, onBack }: { date: DateKey; onBack(): void }): ReactN
 
   return (
     <ScreenFrame
-      {...header}
+      title={t('diary.reflection.title')}
+      onBack={onBack}
       actions={<IconButton icon="checkmark" variant="primary" label={t('common.done')} onPress={onBack} />}
     >
       <View style={styles.column}>
         <Card style={styles.page}>
-          <AppText variant="italic" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE} style={styles.prompt}>
-            {prompt}
-          </AppText>
+          <View style={styles.prompt}>
+            <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
+              {formatWeekdayAndDate(date)}
+            </AppText>
+            <AppText variant="italic" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
+              {prompt}
+            </AppText>
+          </View>
           <AppTextInput
             multiline
             autoFocus
@@ -81,6 +86,6 @@ export function ReflectionScreen({ navigation, route }: ScreenProps<'Reflection'
 const useStyles = createThemedStyles(({ colors }) => ({
   column: { ...contentColumn, flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
   page: { flex: 1 },
-  prompt: { paddingBottom: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  prompt: { gap: spacing.xs, paddingBottom: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   input: { flex: 1, fontSize: 17, lineHeight: 25, textAlignVertical: 'top' },
 }));

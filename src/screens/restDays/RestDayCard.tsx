@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -72,13 +73,10 @@ export function RestDayCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon="wine" color="gold" />
-        <View style={styles.text}>
-          <AppText role="heading" variant="bodyStrong">
-            {t(`diary.restDays.title.${dates.some((date) => isYomTov(date, region)) ? 'yomTov' : 'shabbat'}`)}
-          </AppText>
-          <DeadlineMessage oldestDate={oldestDate} />
-        </View>
+        <Icon name="wine" size={18} color="pointsText" />
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          {t(`diary.restDays.title.${dates.some((date) => isYomTov(date, region)) ? 'yomTov' : 'shabbat'}`)}
+        </AppText>
         <View style={styles.dismiss}>
           <IconButton
             icon="close"
@@ -88,6 +86,7 @@ export function RestDayCard(): ReactNode {
           />
         </View>
       </View>
+      <DeadlineMessage oldestDate={oldestDate} />
       <View style={styles.buttons}>
         <Button
           isCompact
@@ -102,10 +101,11 @@ export function RestDayCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-  dismiss: { alignSelf: 'flex-start', margin: -spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: 14 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  // The 44-point button takes no more room than its 22-point icon.
+  dismiss: { marginVertical: -11, marginEnd: -11 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 6, marginHorizontal: -spacing.xs },
   button: { flexGrow: 1, maxWidth: '100%' },
 });
