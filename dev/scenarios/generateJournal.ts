@@ -44,11 +44,12 @@ function generateEntries(journal: Journal, date: DateKey, isDone: (goalIndex: nu
   });
 }
 
-/** Gives each month a focus, rotating through the first three categories and ending with the third. */
+/** Gives each month a focus, rotating through up to three categories that have goals and ending with the last. */
 function generateFocuses({ categories, goals, settings }: Journal, dates: DateKey[]): MonthlyFocus[] {
   const firstDates = dates.filter((date, index) => index === 0 || toHebrewDate(date).day === 1);
+  const areas = categories.filter(({ id }) => goals.some((goal) => goal.categoryId === id)).slice(0, 3);
   return firstDates.flatMap((date, index) => {
-    const category = categories[2 - ((firstDates.length - 1 - index) % 3)];
+    const category = areas.at(-1 - ((firstDates.length - 1 - index) % areas.length));
     if (!category) return [];
     const goalIds = goals.filter((goal) => goal.categoryId === category.id).map((goal) => goal.id);
     const note = category.builtInKey === 'speech' ? SAMPLE_FOCUS_NOTE[settings.language] : '';

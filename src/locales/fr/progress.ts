@@ -49,7 +49,7 @@ export const progress: Translation<'fr'>['progress'] = {
     },
   },
   history: 'Historique',
-  currentStreak: 'Série en cours',
+  currentStreak: 'Série',
   bestStreak: 'Record',
   totalPoints: 'Points',
   showMore: 'Afficher plus',

@@ -31,7 +31,7 @@ export const focus: Translation<'he'>['focus'] = {
     area: 'תחום',
     categoryRequired: 'יש לבחור תחום אחד',
     note: 'הערה (לא חובה)',
-    notePlaceholder: 'מה חשוב לזכור החודש?',
+    notePlaceholder: 'משפט אחד שכדאי לזכור החודש',
     save: 'שמירת המיקוד',
   },
   goals: {

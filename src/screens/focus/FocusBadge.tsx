@@ -20,7 +20,7 @@ export function FocusBadge({ categoryId, date }: { categoryId: string; date: Dat
   return (
     <View style={styles.badge}>
       <Icon name="compass" size={14} color="accent" />
-      <AppText variant="captionStrong" color="accent">
+      <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.2}>
         {t('focus.badge')}
       </AppText>
     </View>

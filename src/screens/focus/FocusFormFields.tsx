@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { Section } from '../../components/Section';
@@ -8,6 +9,7 @@ import { listCategories } from '../../domain/categories';
 import { MAX_FOCUS_NOTE_LENGTH } from '../../domain/limits';
 import { useJournal } from '../../hooks/useJournal';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/metrics';
 import type { FocusForm } from './useFocusForm';
 
 export function FocusFormFields({ form }: { form: FocusForm }): ReactNode {
@@ -15,7 +17,7 @@ export function FocusFormFields({ form }: { form: FocusForm }): ReactNode {
   const navigation = useAppNavigation();
   const categories = useJournal((journal) => listCategories(journal.categories));
   return (
-    <>
+    <View style={styles.fields}>
       <Section title={t('focus.form.area')}>
         {categories.length === 0 ? (
           <Chip icon="add" label={t('categories.new')} onPress={() => navigation.navigate('Goals')} />
@@ -43,6 +45,10 @@ export function FocusFormFields({ form }: { form: FocusForm }): ReactNode {
         error={form.noteError}
         onChangeText={(note) => form.change({ note })}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl },
+});

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button, type ButtonVariant } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { usePagedItems } from '../../components/usePagedItems';
-import { listCategoryGoals } from '../../domain/categories';
-import type { FocusArea } from '../../domain/focus/monthlyFocus';
 import { getMonthResult } from '../../domain/focus/monthReview';
 import type { HebrewMonth } from '../../domain/hebrewCalendar';
-import type { Goal } from '../../domain/schema';
+import type { Goal, MonthlyFocus } from '../../domain/schema';
 import { useJournal } from '../../hooks/useJournal';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -37,28 +35,32 @@ function FocusGoalRow({ goal, month }: { goal: Goal; month: HebrewMonth }): Reac
   );
 }
 
-export function FocusGoals({ focus, category }: FocusArea): ReactNode {
+function AddFocusGoalButton({ categoryId, variant }: { categoryId: string; variant?: ButtonVariant }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const goals = useJournal((journal) => listCategoryGoals(journal.goals, category.id));
-  const { visibleItems, showMoreButton } = usePagedItems(goals);
-  const addButton = (
+  return (
     <Button
-      variant={goals.length === 0 ? 'primary' : 'plain'}
+      variant={variant}
       icon="add"
       label={t('today.addGoal')}
-      onPress={() => navigation.navigate('GoalEditor', { categoryId: category.id })}
+      onPress={() => navigation.navigate('GoalEditor', { categoryId })}
     />
   );
+}
 
-  if (goals.length === 0) {
-    return (
-      <EmptyState icon="footsteps" title={t('focus.goals.emptyTitle')} message={t('focus.goals.emptyMessage')}>
-        {addButton}
-        <BrowseLibraryButton />
-      </EmptyState>
-    );
-  }
+export function NoFocusGoalsState({ categoryId }: { categoryId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="footsteps" title={t('focus.goals.emptyTitle')} message={t('focus.goals.emptyMessage')}>
+      <AddFocusGoalButton categoryId={categoryId} />
+      <BrowseLibraryButton />
+    </EmptyState>
+  );
+}
+
+export function FocusGoals({ focus, goals }: { focus: MonthlyFocus; goals: Goal[] }): ReactNode {
+  const { t } = useTranslation();
+  const { visibleItems, showMoreButton } = usePagedItems(goals);
   return (
     <Section title={t('focus.goals.title')}>
       <ListCard>
@@ -66,7 +68,7 @@ export function FocusGoals({ focus, category }: FocusArea): ReactNode {
           <FocusGoalRow key={goal.id} goal={goal} month={focus} />
         ))}
         {showMoreButton}
-        {addButton}
+        <AddFocusGoalButton categoryId={focus.categoryId} variant="plain" />
       </ListCard>
     </Section>
   );

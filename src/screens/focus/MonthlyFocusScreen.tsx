@@ -6,15 +6,17 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { useConfirmDiscard } from '../../components/overlays/useConfirmDiscard';
 import { Screen } from '../../components/Screen';
-import { findActiveFocusArea, listPastFocusAreas } from '../../domain/focus/monthlyFocus';
+import { listCategoryGoals } from '../../domain/categories';
+import { findActiveFocusArea, listPastFocusAreas, type FocusArea } from '../../domain/focus/monthlyFocus';
 import { getHebrewMonth } from '../../domain/hebrewCalendar';
+import { useJournal } from '../../hooks/useJournal';
 import { useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { FocusCalendar } from './FocusCalendar';
 import { FocusFormFields } from './FocusFormFields';
-import { FocusGoals } from './FocusGoals';
+import { FocusGoals, NoFocusGoalsState } from './FocusGoals';
 import { FocusInvitation } from './FocusInvitation';
 import { FocusSummary } from './FocusSummary';
 import { MonthReviewSection } from './MonthReviewSection';
@@ -37,6 +39,21 @@ function FormButtons({ form, isCancelable }: { form: FocusForm; isCancelable: bo
   );
 }
 
+function ActiveFocus({ area, onChange }: { area: FocusArea; onChange(): void }): ReactNode {
+  const { focus } = area;
+  const goals = useJournal((journal) => listCategoryGoals(journal.goals, focus.categoryId));
+  return (
+    <>
+      <FocusSummary {...area} onChange={onChange} />
+      {goals.length === 0 && <NoFocusGoalsState categoryId={focus.categoryId} />}
+      <Card>
+        <FocusCalendar focus={focus} />
+      </Card>
+      {goals.length > 0 && <FocusGoals focus={focus} goals={goals} />}
+    </>
+  );
+}
+
 export function MonthlyFocusScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -48,6 +65,7 @@ export function MonthlyFocusScreen(): ReactNode {
   const form = useFocusForm(month);
   useLeaveGuard(form.hasEdits, form.discard);
   const isFormOpen = !area || form.isOpen;
+  const isChanging = area !== undefined && form.isOpen;
 
   return (
     <Screen
@@ -55,22 +73,16 @@ export function MonthlyFocusScreen(): ReactNode {
       key={isFormOpen ? 'form' : 'summary'}
       title={t('focus.title')}
       onBack={navigation.goBack}
-      footer={isFormOpen && <FormButtons form={form} isCancelable={area !== undefined} />}
+      footer={isFormOpen && <FormButtons form={form} isCancelable={isChanging} />}
     >
       {!area && <FocusInvitation month={month} />}
-      {isFormOpen ? (
-        <FocusFormFields form={form} />
-      ) : (
+      {isFormOpen ? <FocusFormFields form={form} /> : <ActiveFocus area={area} onChange={form.open} />}
+      {!isChanging && (
         <>
-          <FocusSummary {...area} onChange={form.open} />
-          <Card>
-            <FocusCalendar focus={area.focus} />
-          </Card>
-          <FocusGoals {...area} />
+          <MonthReviewSection month={month} onOpenGoal={(goalId) => navigation.navigate('GoalDetail', { goalId })} />
+          <PastFocuses areas={pastAreas} />
         </>
       )}
-      <MonthReviewSection month={month} onOpenGoal={(goalId) => navigation.navigate('GoalDetail', { goalId })} />
-      <PastFocuses areas={pastAreas} />
     </Screen>
   );
 }

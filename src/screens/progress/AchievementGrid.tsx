@@ -69,5 +69,5 @@ export function AchievementGrid({ statuses }: { statuses: AchievementStatus[] })
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   tile: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm, paddingHorizontal: 1 },
-  progress: { width: 44 },
+  progress: { width: 44, marginTop: 'auto' },
 });

@@ -35,6 +35,6 @@ export function TotalTiles({ streaks, totalPoints }: { streaks: Streaks; totalPo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '29%', gap: 0, padding: spacing.md, borderRadius: radius.row },
+  tile: { flexGrow: 1, minWidth: '31%', gap: 0, padding: spacing.md, borderRadius: radius.row },
   icon: { alignSelf: 'flex-start', marginBottom: spacing.xs },
 });

@@ -65,6 +65,16 @@ describe('Celebration', () => {
     expect(queryCelebration()).toBeNull();
   });
 
+  it('is shared by all the achievements of a restored journal that has recorded none', async () => {
+    const { press } = await renderApp({
+      scenario: 'sample',
+      prepare: ({ journal }) => journal.replace({ ...journal.getState().journal, achievements: [] }),
+    });
+    expect(screen.getByText('Achievements unlocked')).toBeOnTheScreen();
+    await press('Continue');
+    expect(queryCelebration()).toBeNull();
+  });
+
   it('waits for onboarding', async () => {
     await renderApp({ scenario: 'first-run', prepare: (stores) => saveGoal(stores) });
     expect(queryCelebration()).toBeNull();
