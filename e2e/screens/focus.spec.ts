@@ -4,7 +4,7 @@ import { test } from '../fixtures';
 function openFocus(app, monthKey = 'shevat') {
   const month = app.t(`calendar.month.${monthKey}`);
   const names = [app.t('focus.invitation', { month }), app.t('focus.cardTitle', { month, category: '.+' })];
-  return app.tap(new RegExp(`^(${names.join('|').replace(/\s/g, '\\s')})$`));
+  return app.tap(new RegExp(`^(${names.join('|').replace(/\s/g, '\\s')})`));
 }
 
 test('a focus in progress', async ({ app, page }) => {

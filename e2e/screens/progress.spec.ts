@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { listDates } from '../../src/domain/dates';
+import { chooseFile, openSettingsRow } from '../backupSteps';
 import { test } from '../fixtures';
 
 test('progress with a history', async ({ app, page }) => {
@@ -39,4 +42,23 @@ test('progress of a new user, and the first celebration', async ({ app }) => {
   await app.inspect('celebration');
   await app.tap(app.t('common.continue'));
   await app.inspect('progress-without-ticks');
+});
+
+test('a celebration that several achievements share', async ({ app }) => {
+  const backup = JSON.parse(readFileSync('test/fixtures/backupVersion1.json', 'utf8'));
+  const [entry] = backup.data.dayEntries;
+  backup.data.dayEntries = listDates('2027-01-01', '2027-01-10').map((date) => ({
+    ...entry,
+    date,
+    done: true,
+    pointsAwarded: 100,
+  }));
+  backup.data.achievements = [];
+  backup.data.settings.language = app.language;
+  await app.open();
+  await openSettingsRow(app, app.t('backup.title'));
+  await chooseFile(app, app.t('backup.import.button'), JSON.stringify(backup));
+  await app.page.getByRole('dialog').getByRole('button').last().tap();
+  await app.find(app.t('progress.celebration.several'), 'dialog').waitFor();
+  await app.inspect('celebration-shared');
 });

@@ -2,9 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -16,19 +15,6 @@ import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { FocusNote } from './FocusNote';
 import { FocusRing } from './FocusRing';
-
-/** In a narrower window, measured in scaled text points, the label would leave no room for the category's name. */
-const MIN_WIDTH_FOR_LABEL = 375;
-
-function ChangeButton({ onPress }: { onPress(): void }): ReactNode {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_WIDTH_FOR_LABEL ? (
-    <IconButton icon="create-outline" variant="muted" label={t('focus.change')} onPress={onPress} />
-  ) : (
-    <Button isCompact variant="secondary" label={t('focus.change')} onPress={onPress} />
-  );
-}
 
 function describeTarget(t: TFunction, { missingCount, isReachable }: FocusProgress): string {
   if (missingCount === 0) return t('focus.target.complete');
@@ -61,7 +47,7 @@ export function FocusSummary({ focus, category, onChange }: FocusArea & { onChan
             {t('focus.daysSoFar', { doneCount: progress.doneCount, count: progress.elapsedCount })}
           </AppText>
         </View>
-        <ChangeButton onPress={onChange} />
+        <IconButton icon="create-outline" variant="muted" label={t('focus.change')} onPress={onChange} />
       </View>
       <FocusNote note={focus.note} />
       <View style={styles.target}>

@@ -5,13 +5,13 @@ const NOTE_LABEL = 'Note (optional)';
 
 async function openInvitation() {
   const app = await renderApp();
-  await app.press('Choose a focus for Shevat');
+  await app.press(/^Choose a focus for Shevat/);
   return app;
 }
 
 async function openSampleFocus() {
   const app = await renderApp({ scenario: 'sample' });
-  await app.press('Shevat focus: Speech');
+  await app.press(/^Shevat focus: Speech/);
   return app;
 }
 
@@ -64,7 +64,7 @@ describe('MonthlyFocusScreen', () => {
 
   it('shows a past month with its review and without a way to change it', async () => {
     const { press } = await openSampleFocus();
-    await press('Torah study');
+    await press(/^Torah study/);
     expect(screen.getByText('Tevet in review · all goals')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Change' })).toBeNull();
   });
@@ -77,7 +77,7 @@ describe('MonthlyFocusScreen', () => {
         return stores.categories.deleteCategory(speech.id, prayer.id);
       },
     });
-    await press('Choose a focus for Shevat');
+    await press(/^Choose a focus for Shevat/);
     expect(screen.getByText(/^“Speech” was deleted/)).toBeOnTheScreen();
   });
 });
