@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { PointsBadge } from '../../components/PointsBadge';
 import type { LibraryGoal } from '../../content/goalLibrary';
@@ -10,7 +9,7 @@ import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { AddedLabel } from './AddedLabel';
+import { AddButton } from './AddButton';
 import { useScaledWidth } from './useScaledWidth';
 
 const MIN_TITLE_WIDTH = 140;
@@ -39,7 +38,6 @@ interface LibraryGoalRowProps {
 }
 
 export function LibraryGoalRow({ goal, isAdded, onAdd }: LibraryGoalRowProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const title = goal.title[useLocale().language];
   const minTitleWidth = useScaledWidth(MIN_TITLE_WIDTH);
@@ -51,17 +49,7 @@ export function LibraryGoalRow({ goal, isAdded, onAdd }: LibraryGoalRowProps): R
       </View>
       <View style={styles.actions}>
         <PointsBadge points={goal.points} />
-        {isAdded ? (
-          <AddedLabel />
-        ) : (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('goalLibrary.add')}
-            accessibilityHint={title}
-            onPress={onAdd}
-          />
-        )}
+        <AddButton title={title} isAdded={isAdded} onAdd={onAdd} />
       </View>
     </View>
   );

@@ -49,17 +49,18 @@ export function BreathingCircle(): ReactNode {
           <AppText variant="section" maxFontSizeMultiplier={MAX_CORE_FONT_SCALE} style={styles.coreText}>
             {label}
           </AppText>
-          <View style={styles.count}>
-            {isPaused ? (
-              <Icon name="play" size={30} tint={ON_BRAND_COLOR} />
-            ) : (
-              <AppText variant="largeNumber" maxFontSizeMultiplier={MAX_CORE_FONT_SCALE} style={styles.coreText}>
-                {remainingSeconds}
-              </AppText>
-            )}
-          </View>
         </LinearGradient>
       </Touchable>
+      {/* Outside the button, whose accessible name would otherwise change every second. */}
+      <View aria-hidden testID="breathing-count" style={styles.count}>
+        {isPaused ? (
+          <Icon name="play" size={30} tint={ON_BRAND_COLOR} />
+        ) : (
+          <AppText variant="largeNumber" maxFontSizeMultiplier={MAX_CORE_FONT_SCALE} style={styles.coreText}>
+            {remainingSeconds}
+          </AppText>
+        )}
+      </View>
       <AppText variant="label" align="center">
         {t('sos.breathing.pattern', PHASE_SECONDS)}
       </AppText>
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', gap: 2 },
   button: { ...centered, width: HALO_SIZE, height: HALO_SIZE, marginBottom: spacing.xs },
   ring: { position: 'absolute' },
-  core: { ...centered, width: CORE_SIZE, height: CORE_SIZE, paddingTop: spacing.sm, borderRadius: CORE_SIZE / 2 },
+  core: { ...centered, width: CORE_SIZE, height: CORE_SIZE, paddingBottom: 38, borderRadius: CORE_SIZE / 2 },
   coreText: { color: ON_BRAND_COLOR },
-  count: { ...centered, minHeight: 46 },
+  count: { ...centered, position: 'absolute', top: HALO_SIZE / 2 - 6, height: 46, pointerEvents: 'none' },
 });

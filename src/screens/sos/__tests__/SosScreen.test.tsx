@@ -20,22 +20,25 @@ async function openSos() {
   return app;
 }
 
-function getBreathingButton() {
-  return screen.getByRole('button', { name: /^(Breathe in|Hold|Breathe out|Paused)$/ });
+function expectBreathingStep(phaseLabel: string, remainingSeconds: number) {
+  expect(screen.getByRole('button', { name: phaseLabel })).toBeOnTheScreen();
+  expect(screen.getByTestId('breathing-count', { includeHiddenElements: true })).toHaveTextContent(
+    `${remainingSeconds}`,
+  );
 }
 
 describe('breathing timer', () => {
   it.each([
-    [0, 'Breathe in4'],
-    [4000, 'Hold4'],
-    [8000, 'Breathe out6'],
-    [14_000, 'Breathe in4'],
-  ])('after %i ms shows %s', async (durationMs, expectedText) => {
+    [0, 'Breathe in', 4],
+    [4000, 'Hold', 4],
+    [8000, 'Breathe out', 6],
+    [14_000, 'Breathe in', 4],
+  ])('after %i ms shows %s and %i', async (durationMs, phaseLabel, remainingSeconds) => {
     await openSos();
 
     await advanceTime(durationMs);
 
-    expect(getBreathingButton()).toHaveTextContent(expectedText);
+    expectBreathingStep(phaseLabel, remainingSeconds);
   });
 
   it('follows the clock when its timers run late', async () => {
@@ -44,7 +47,7 @@ describe('breathing timer', () => {
     await act(() => shiftClock(device.controls, 7000));
     await advanceTime(1000);
 
-    expect(getBreathingButton()).toHaveTextContent('Breathe out6');
+    expectBreathingStep('Breathe out', 6);
   });
 
   it('resumes from the second at which a tap paused it', async () => {
@@ -55,7 +58,7 @@ describe('breathing timer', () => {
 
     await press('Paused');
 
-    expect(getBreathingButton()).toHaveTextContent('Hold3');
+    expectBreathingStep('Hold', 3);
   });
 
   it('pauses in the background', async () => {
@@ -63,7 +66,7 @@ describe('breathing timer', () => {
 
     await act(() => device.simulateBackground(5000));
 
-    expect(getBreathingButton()).toHaveAccessibleName('Paused');
+    expect(screen.getByRole('button', { name: 'Paused' })).toBeOnTheScreen();
   });
 
   it('announces a new phase', async () => {
