@@ -5,10 +5,10 @@ export const sos: Translation<'es'>['sos'] = {
   button: 'SOS',
   breathing: {
     inhale: 'Inhala',
-    hold: 'Sostén',
+    hold: 'Mantén',
     exhale: 'Exhala',
     paused: 'En pausa',
-    pattern: 'Inhala {{inhale}} · sostén {{hold}} · exhala {{exhale}}',
+    pattern: 'Inhala {{inhale}} · mantén {{hold}} · exhala {{exhale}}',
     pauseHint: 'Toca el círculo para pausar',
     resumeHint: 'Toca el círculo para seguir',
   },
