@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { getFocusProgress, type FocusArea, type FocusProgress } from '../../domain/focus/monthlyFocus';
 import { useJournal } from '../../hooks/useJournal';
@@ -21,7 +20,7 @@ function describeTarget(t: TFunction, { missingCount, isReachable }: FocusProgre
   return isReachable ? t('focus.target.missing', { count: missingCount }) : t('focus.target.unreachable');
 }
 
-export function FocusSummary({ focus, category, onChange }: FocusArea & { onChange(): void }): ReactNode {
+export function FocusSummary({ focus, category }: FocusArea): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMonthAndYear } = useLocale();
@@ -47,7 +46,6 @@ export function FocusSummary({ focus, category, onChange }: FocusArea & { onChan
             {t('focus.daysSoFar', { doneCount: progress.doneCount, count: progress.elapsedCount })}
           </AppText>
         </View>
-        <IconButton icon="create-outline" variant="muted" label={t('focus.change')} onPress={onChange} />
       </View>
       <FocusNote note={focus.note} />
       <View style={styles.target}>
@@ -62,7 +60,7 @@ export function FocusSummary({ focus, category, onChange }: FocusArea & { onChan
 
 const styles = StyleSheet.create({
   background: { borderRadius: radius.card - 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   headingText: { flex: 1, gap: 2 },
   target: { gap: spacing.sm },
 });

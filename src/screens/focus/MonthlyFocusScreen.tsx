@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { useConfirmDiscard } from '../../components/overlays/useConfirmDiscard';
 import { Screen } from '../../components/Screen';
 import { listCategoryGoals } from '../../domain/categories';
@@ -39,12 +40,12 @@ function FormButtons({ form, isCancelable }: { form: FocusForm; isCancelable: bo
   );
 }
 
-function ActiveFocus({ area, onChange }: { area: FocusArea; onChange(): void }): ReactNode {
+function ActiveFocus({ area }: { area: FocusArea }): ReactNode {
   const { focus } = area;
   const goals = useJournal((journal) => listCategoryGoals(journal.goals, focus.categoryId));
   return (
     <>
-      <FocusSummary {...area} onChange={onChange} />
+      <FocusSummary {...area} />
       {goals.length === 0 && <NoFocusGoalsState categoryId={focus.categoryId} />}
       <Card>
         <FocusCalendar focus={focus} />
@@ -73,10 +74,11 @@ export function MonthlyFocusScreen(): ReactNode {
       key={isFormOpen ? 'form' : 'summary'}
       title={t('focus.title')}
       onBack={navigation.goBack}
+      actions={!isFormOpen && <IconButton icon="create-outline" label={t('focus.change')} onPress={form.open} />}
       footer={isFormOpen && <FormButtons form={form} isCancelable={isChanging} />}
     >
       {!area && <FocusInvitation month={month} />}
-      {isFormOpen ? <FocusFormFields form={form} /> : <ActiveFocus area={area} onChange={form.open} />}
+      {isFormOpen ? <FocusFormFields form={form} /> : <ActiveFocus area={area} />}
       {!isChanging && (
         <>
           <MonthReviewSection month={month} onOpenGoal={(goalId) => navigation.navigate('GoalDetail', { goalId })} />
