@@ -24,6 +24,8 @@ import { SunArc } from './SunArc';
 /** Below this width, measured at the default text size, the arc shrinks to leave each figure one line. */
 const MIN_WIDTH_FOR_LARGE_ARC = 360;
 const ARC_RADIUS = { large: 56, small: 38 };
+// The browser preview rejects `direction` inside StyleSheet.create.
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
 interface FigureProps {
   icon: IconName;
@@ -83,7 +85,7 @@ export function DaySummary({ date }: { date: DateKey }): ReactNode {
       <View style={styles.row}>
         <View accessible role="img" aria-label={t('common.doneOfTotal', progress)}>
           <SunArc ratio={ratio} radius={isArcLarge ? ARC_RADIUS.large : ARC_RADIUS.small}>
-            <View style={styles.count}>
+            <View style={[styles.count, LEFT_TO_RIGHT]}>
               <AppText
                 variant={isArcLarge && progress.goalCount < 100 ? 'largeNumber' : 'number'}
                 maxFontSizeMultiplier={1}
@@ -125,7 +127,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 14 },
   sky: { borderRadius: radius.card - 1, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.sm },
-  count: { direction: 'ltr', flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.xs },
+  count: { flexDirection: 'row', alignItems: 'baseline', marginBottom: spacing.xs },
   total: { writingDirection: 'ltr' },
   figures: { flexShrink: 1, gap: 3 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
