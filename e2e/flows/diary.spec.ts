@@ -1,5 +1,7 @@
 import { expect, test } from '../fixtures';
+import { enterPin, TEST_PIN, turnLockOn } from '../lockActions';
 
+const REFLECTION_CARD = "Tonight's reflection";
 const EVE_OF_PESACH = '2027-04-21T12:00:00-04:00';
 const DAYS_UNTIL_SUNDAY = ['+1 day', '+1 day', '+1 day', '+1 day'];
 
@@ -10,7 +12,7 @@ async function openHistory(app) {
 
 test('a reflection survives a restart and is found without its accents', async ({ app }) => {
   await app.open();
-  await app.tap("Tonight's reflection");
+  await app.tap(REFLECTION_CARD);
   await app.find('Reflection', 'textbox').pressSequentially('Met Léa at the café.');
   await app.restart();
 
@@ -26,13 +28,29 @@ test('a reflection survives a restart and is found without its accents', async (
 
 test('typing in the middle of a reflection keeps the cursor', async ({ app, page }) => {
   await app.open();
-  await app.tap("Tonight's reflection");
+  await app.tap(REFLECTION_CARD);
   await app.fill('Reflection', 'day');
   await page.keyboard.press('Home');
 
   await page.keyboard.type(' A calm ');
 
   await expect(app.find('Reflection', 'textbox')).toHaveValue(' A calm day');
+});
+
+test('text that is too long to save survives the lock', async ({ app }) => {
+  const longText = 'word '.repeat(500);
+  await app.open();
+  await turnLockOn(app);
+  await app.tap('Back');
+  await app.tap('Today', 'tab');
+  await app.tap(REFLECTION_CARD);
+  await app.fill('Reflection', longText);
+
+  await app.tapDevControls('Background for 61 s');
+  await enterPin(app, TEST_PIN);
+  await app.tap('Continue editing');
+
+  await expect(app.find('Reflection', 'textbox')).toHaveValue(longText);
 });
 
 test('a day years back opens read-only', async ({ app, page }) => {

@@ -50,6 +50,7 @@ export const diary = {
     noMatchMessage: 'Try fewer words, or part of a word.',
   },
   goal: {
+    title: 'Goal statistics',
     percent: '{{value}}%',
     completion_one: 'Done on {{doneCount, number}} of {{count, number}} scheduled day',
     completion_other: 'Done on {{doneCount, number}} of {{count, number}} scheduled days',

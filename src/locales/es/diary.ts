@@ -54,6 +54,7 @@ export const diary: Translation<'es'>['diary'] = {
     noMatchMessage: 'Prueba con menos palabras o con parte de una.',
   },
   goal: {
+    title: 'Estadísticas',
     percent: '{{value}} %',
     completion_one: 'Cumplida {{doneCount, number}} de {{count, number}} día previsto',
     completion_many: 'Cumplida {{doneCount, number}} de {{count, number}} días previstos',

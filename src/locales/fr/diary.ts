@@ -55,6 +55,7 @@ export const diary: Translation<'fr'>['diary'] = {
     noMatchMessage: 'Essayez moins de mots, ou une partie d’un mot.',
   },
   goal: {
+    title: 'Statistiques',
     percent: '{{value}} %',
     completion_one: 'Fait {{doneCount, number}} fois sur {{count, number}} jour prévu',
     completion_many: 'Fait {{doneCount, number}} fois sur {{count, number}} jours prévus',

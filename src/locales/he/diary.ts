@@ -54,6 +54,7 @@ export const diary: Translation<'he'>['diary'] = {
     noMatchMessage: 'אפשר לנסות פחות מילים, או חלק ממילה.',
   },
   goal: {
+    title: 'נתוני היעד',
     percent: '{{value}}%',
     completion_one: 'בוצע ב־{{doneCount, number}} מתוך יום מתוכנן אחד',
     completion_two: 'בוצע ב־{{doneCount, number}} מתוך {{count, number}} ימים מתוכננים',

@@ -56,6 +56,7 @@ export const diary: Translation<'ru'>['diary'] = {
     noMatchMessage: 'Попробуйте меньше слов или часть слова.',
   },
   goal: {
+    title: 'Статистика цели',
     percent: '{{value}} %',
     completion_one: 'Выполнено {{doneCount, number}} из {{count, number}} дня по плану',
     completion_few: 'Выполнено {{doneCount, number}} из {{count, number}} дней по плану',

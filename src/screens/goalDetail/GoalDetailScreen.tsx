@@ -56,7 +56,7 @@ export function GoalDetailScreen({ navigation, route }: ScreenProps<'GoalDetail'
   const { t } = useTranslation();
   const goal = useJournal((journal) => journal.goals.find(({ id }) => id === route.params.goalId));
   return (
-    <Screen title={t('goalEditor.statistics')} onBack={navigation.goBack}>
+    <Screen title={t('diary.goal.title')} onBack={navigation.goBack}>
       {goal ? (
         <GoalDetail goal={goal} />
       ) : (

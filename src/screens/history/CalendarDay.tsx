@@ -94,9 +94,9 @@ export function CalendarLegend(): ReactNode {
         { mark: <CompletionMark ratio={1} size={LEGEND_MARK_SIZE} />, label: t('diary.legend.full') },
         { mark: <CompletionMark ratio={0.6} size={LEGEND_MARK_SIZE} />, label: t('diary.legend.partial') },
         { mark: <NoteBadge size={LEGEND_MARK_SIZE} />, label: t('diary.reflection.title') },
-        { mark: <View style={[styles.swatch, styles.restDay]} />, label: t('diary.legend.restDay') },
         { mark: <OccasionIcon kind="holiday" size={LEGEND_MARK_SIZE} />, label: t('diary.legend.holiday') },
         { mark: <OccasionIcon kind="roshChodesh" size={LEGEND_MARK_SIZE} />, label: t('calendar.roshChodesh') },
+        { mark: <View style={[styles.swatch, styles.restDay]} />, label: t('diary.legend.restDay') },
       ]}
     />
   );

@@ -28,8 +28,7 @@ export const NoteResult = memo(function NoteResult({ note: { date, text }, terms
   const fonts = FONT_FAMILIES[script];
   return (
     <Touchable
-      aria-label={title}
-      accessibilityHint={parts.map((part) => part.text).join('')}
+      aria-label={`${title}, ${parts.map((part) => part.text).join('')}`}
       onPress={() => navigation.navigate('HistoryDay', { date })}
       style={styles.row}
     >

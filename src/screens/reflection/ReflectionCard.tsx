@@ -50,11 +50,7 @@ export function ReflectionCard({ date }: { date: DateKey }): ReactNode {
   return (
     <>
       <NoteDraftNotice />
-      <Touchable
-        aria-label={title}
-        accessibilityHint={preview}
-        onPress={() => navigation.navigate('Reflection', { date })}
-      >
+      <Touchable aria-label={`${title}, ${preview}`} onPress={() => navigation.navigate('Reflection', { date })}>
         <Card style={styles.card}>
           <IconTile icon="create" color="purple" />
           <View style={styles.text}>

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
-const CARD = "Tonight's reflection";
+const CARD = /^Tonight's reflection/;
 const INPUT = 'Reflection';
 const LONG_TEXT = 'a'.repeat(2005);
 
