@@ -20,9 +20,10 @@ export function locateQuotedSegment(segmentRef: string): SegmentLocation {
   return { bookTitle, sectionRef, segmentIndex: Number(segmentNumber) - 1 };
 }
 
-/** Returns `text` without the book's title at its start, or all of it when nothing else would remain. */
+/** Returns what follows the book's title in `text`, or all of `text` when nothing does. */
 export function removeBookTitle(text: string, bookTitle: string): string {
-  return (text.startsWith(bookTitle) && text.slice(bookTitle.length).replace(/^,? /, '')) || text;
+  const prefix = [`${bookTitle}, `, `${bookTitle} `].find((candidate) => text.startsWith(candidate));
+  return prefix ? text.slice(prefix.length) : text;
 }
 
 function getChapterNumber(bookTitle: Bilingual, ref: string): number | null {

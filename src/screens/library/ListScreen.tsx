@@ -8,7 +8,10 @@ import { contentColumn, spacing } from '../../theme/metrics';
 const COMPACT_HEADER_OFFSET = 24;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-type ListOptions<Item> = Pick<FlashListProps<Item>, 'getItemType' | 'initialScrollIndex' | 'onViewableItemsChanged'>;
+type ListOptions<Item> = Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'initialScrollIndex' | 'onViewableItemsChanged' | 'viewabilityConfig'
+>;
 
 interface ListScreenProps<Item> extends Omit<HeaderProps, 'isScrolled'>, PropsWithChildren {
   items: readonly Item[];
@@ -54,6 +57,6 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
-  header: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  footer: { ...contentColumn, paddingTop: spacing.md, paddingBottom: spacing.md },
+  header: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: 10 },
+  footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.md },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -25,6 +26,8 @@ import { useReadingPosition } from './useReadingPosition';
 const MAX_HEADER_NAME_LENGTH = 30;
 /** Below this width at the default text size, a column cannot hold a long word. */
 const MIN_SIDE_BY_SIDE_WIDTH = 260;
+/** The edge of the previous segment does not count as the position, which would move it back at every visit. */
+const POSITION_VIEWABILITY = { viewAreaCoveragePercentThreshold: 5 };
 
 function useFittingLayout({ layout, textPercent }: ReaderOptions): ReaderOptions['layout'] {
   const { width, fontScale } = useWindowDimensions();
@@ -81,9 +84,23 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
       )}
       listOptions={{
         initialScrollIndex: initialRowIndex > 0 ? initialRowIndex : undefined,
+        viewabilityConfig: POSITION_VIEWABILITY,
         onViewableItemsChanged: ({ viewableItems: [first] }) => first && rememberSegment(first.item.index),
       }}
-      listFooter={passage && <Credits credits={passage.section.credits} />}
+      listFooter={
+        passage && (
+          <>
+            <Credits credits={passage.section.credits} />
+            <Button
+              isCompact
+              variant="plain"
+              icon="list"
+              label={t('library.book.contents')}
+              onPress={() => navigation.popTo('Book', { bookTitle })}
+            />
+          </>
+        )
+      }
       footer={
         passage && (passage.previousRef ?? passage.nextRef) && <SectionPager passage={passage} onOpen={openSection} />
       }

@@ -52,6 +52,14 @@ describe('ReaderScreen', () => {
     expect(screen.getByRole('heading', { name: 'Mesillat Yesharim 1' })).toBeOnTheScreen();
   });
 
+  it('opens the book page from the end of a section', async () => {
+    const { press } = await openSection('Psalms', 'Psalms 134');
+
+    await press('Contents');
+
+    expect(screen.getByRole('button', { name: 'Save for offline' })).toBeOnTheScreen();
+  });
+
   it('offers the last section after a restart', async () => {
     const { press, restart } = await openSection('Psalms', 'Psalms 121');
 
