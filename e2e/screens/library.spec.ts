@@ -11,6 +11,10 @@ function localize(app, name) {
   return app.language === 'he' ? name.he : name.en;
 }
 
+function matchTitle(app, title) {
+  return new RegExp(`^${localize(app, title)},`);
+}
+
 async function openLibrary(app, ...devControls) {
   await app.open();
   if (devControls.length > 0) await app.tapDevControls(...devControls);
@@ -19,7 +23,7 @@ async function openLibrary(app, ...devControls) {
 
 async function openBook(app, title) {
   await app.fill(app.t('library.search'), title.en);
-  await app.tap(new RegExp(`^${localize(app, title)},`));
+  await app.tap(matchTitle(app, title));
 }
 
 async function returnToLibrary(app) {
@@ -35,8 +39,8 @@ test('library, search and a category', async ({ app }) => {
   await app.fill(app.t('library.search'), 'qqq');
   await app.inspect('library-search-empty');
   await app.tap(app.t('common.clear'));
-  await app.tap(localize(app, TOMER_DEVORAH.categories[0]));
-  await app.tap(localize(app, TOMER_DEVORAH.categories[1]));
+  await app.tap(matchTitle(app, TOMER_DEVORAH.categories[0]));
+  await app.tap(matchTitle(app, TOMER_DEVORAH.categories[1]));
   await app.inspect('library-category');
 });
 

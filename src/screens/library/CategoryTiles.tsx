@@ -10,7 +10,7 @@ import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { SecondaryTitle } from './SecondaryTitle';
 import { TileGrid, useColumnCount } from './TileGrid';
-import { useTextLanguages } from './useLibrary';
+import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 const MIN_TILE_WIDTH = 140;
 const TILE_COLORS: readonly CategoryColor[] = ['teal', 'blue', 'orange', 'green', 'pink', 'purple', 'gold'];
@@ -19,12 +19,13 @@ export function CategoryTiles({ categories }: { categories: readonly CatalogNode
   const navigation = useAppNavigation();
   const { categoryColors } = useTheme();
   const { primary } = useTextLanguages();
+  const formatTitles = useFormatTitles();
   return (
     <TileGrid columnCount={useColumnCount(MIN_TILE_WIDTH)}>
       {categories.map(({ title }, index) => (
         <Touchable
           key={title.en}
-          aria-label={title[primary]}
+          aria-label={formatTitles(title)}
           onPress={() => navigation.navigate('LibraryCategory', { path: [title.en] })}
           style={styles.fill}
         >

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { BRAND_GRADIENT, ON_BRAND_COLOR } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { SecondaryTitle } from './SecondaryTitle';
-import { useTextLanguages } from './useLibrary';
+import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 export function ContinueReadingCard({
   position: { bookTitle, sectionName },
@@ -19,9 +19,10 @@ export function ContinueReadingCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { primary } = useTextLanguages();
+  const formatTitles = useFormatTitles();
   return (
     <Touchable
-      aria-label={`${t('library.continueReading')}, ${sectionName[primary]}`}
+      aria-label={`${t('library.continueReading')}, ${formatTitles(sectionName)}`}
       onPress={() => navigation.navigate('Reader', { bookTitle, sectionRef: sectionName.en })}
     >
       <LinearGradient colors={BRAND_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>

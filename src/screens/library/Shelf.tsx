@@ -3,22 +3,51 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { CategoryColor } from '../../domain/categoryStyle';
+import type { Bilingual } from '../../domain/library/savedBookSchema';
 import { SHELF } from '../../domain/library/shelf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { TileGrid, useColumnCount } from './TileGrid';
-import { useTextLanguages } from './useLibrary';
+import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 const MIN_COVER_WIDTH = 92;
 const COVER_ALPHA_HEX = '24';
 const COVER_COLORS: readonly CategoryColor[] = ['blue', 'gold', 'green', 'teal', 'purple', 'pink'];
 
+/** Hebrew is drawn on top, and the interface's language is read first. */
+function CoverTitles({ name, tint }: { name: Bilingual; tint: string }): ReactNode {
+  const { primary, secondary } = useTextLanguages();
+  const titles = {
+    he: (
+      <View style={styles.hebrewTitle}>
+        <AppText variant="cardTitle" align="center">
+          {name.he.replace(' ', '\n')}
+        </AppText>
+      </View>
+    ),
+    en: (
+      <View style={styles.englishTitle}>
+        <AppText variant="caption" align="center">
+          {name.en}
+        </AppText>
+      </View>
+    ),
+  };
+  return (
+    <View style={[styles.titles, primary === 'en' && styles.reversed]}>
+      {titles[primary]}
+      <View style={[styles.rule, { backgroundColor: tint }]} />
+      {titles[secondary]}
+    </View>
+  );
+}
+
 /** The books for self-reckoning, drawn as covers. It needs no catalog, so it shows at once. */
 export function Shelf(): ReactNode {
   const navigation = useAppNavigation();
   const { categoryColors } = useTheme();
-  const { primary } = useTextLanguages();
+  const formatTitles = useFormatTitles();
   return (
     <TileGrid columnCount={Math.min(useColumnCount(MIN_COVER_WIDTH), 3)}>
       {SHELF.map(({ bookTitle, name }, index) => {
@@ -26,24 +55,12 @@ export function Shelf(): ReactNode {
         return (
           <Touchable
             key={bookTitle}
-            aria-label={name[primary]}
+            aria-label={formatTitles(name)}
             onPress={() => navigation.navigate('Book', { bookTitle })}
             style={[styles.cover, { backgroundColor: tint + COVER_ALPHA_HEX }]}
           >
             <View style={[styles.spine, { backgroundColor: tint }]} />
-            <View style={styles.titles}>
-              <View style={styles.hebrewTitle}>
-                <AppText variant="cardTitle" align="center">
-                  {name.he.replace(' ', '\n')}
-                </AppText>
-              </View>
-              <View style={[styles.rule, { backgroundColor: tint }]} />
-              <View style={styles.englishTitle}>
-                <AppText variant="caption" align="center">
-                  {name.en}
-                </AppText>
-              </View>
-            </View>
+            <CoverTitles name={name} tint={tint} />
           </Touchable>
         );
       })}
@@ -62,6 +79,7 @@ const styles = StyleSheet.create({
   },
   spine: { width: 6 },
   titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 6, paddingVertical: spacing.sm },
+  reversed: { flexDirection: 'column-reverse' },
   hebrewTitle: { minHeight: 48, justifyContent: 'center' },
   englishTitle: { minHeight: 36, justifyContent: 'center' },
   rule: { width: 20, height: 1, alignSelf: 'center' },

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Bilingual } from '../../domain/library/savedBookSchema';
 import { spacing } from '../../theme/metrics';
 import { SecondaryTitle } from './SecondaryTitle';
-import { useTextLanguages } from './useLibrary';
+import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 interface TitleRowProps {
   title: Bilingual;
@@ -18,9 +18,10 @@ interface TitleRowProps {
 /** A row with a title in both languages, on one line where they fit. */
 export function TitleRow({ title, subtitle, leading, trailing, onPress }: TitleRowProps): ReactNode {
   const { primary } = useTextLanguages();
+  const formatTitles = useFormatTitles();
   return (
     <Touchable
-      aria-label={subtitle ? `${title[primary]}, ${subtitle}` : title[primary]}
+      aria-label={subtitle ? `${formatTitles(title)}, ${subtitle}` : formatTitles(title)}
       onPress={onPress}
       style={styles.row}
     >

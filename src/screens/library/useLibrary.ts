@@ -23,3 +23,9 @@ export function useFormatSize(): (sizeBytes: number) => string {
   const { t } = useTranslation();
   return (sizeBytes) => t('library.size', { size: toMegabytes(sizeBytes) });
 }
+
+/** Returns a function that gives the accessible name of a title that is shown in both languages. */
+export function useFormatTitles(): (title: Bilingual) => string {
+  const { primary, secondary } = useTextLanguages();
+  return (title) => (title.en === title.he ? title.en : `${title[primary]}, ${title[secondary]}`);
+}

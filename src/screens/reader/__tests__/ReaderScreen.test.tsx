@@ -2,11 +2,11 @@ import '@shopify/flash-list/jestSetup';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/renderApp';
 
-async function openSection(bookName, sectionRef) {
+async function openSection(bookName, sectionName) {
   const app = await renderApp();
   await app.press('Library', 'tab');
-  await app.press(bookName);
-  await app.press(sectionRef);
+  await app.press(new RegExp(`^${bookName},`));
+  await app.press(sectionName);
   return app;
 }
 
@@ -45,7 +45,7 @@ describe('ReaderScreen', () => {
   });
 
   it('moves from an introduction to the first chapter', async () => {
-    const { press } = await openSection('Mesillat Yesharim', 'Introduction');
+    const { press } = await openSection('Mesillat Yesharim', 'Introduction, הקדמה');
 
     await press('Next');
 
@@ -66,6 +66,6 @@ describe('ReaderScreen', () => {
     await restart();
     await press('Library', 'tab');
 
-    expect(screen.getByRole('button', { name: 'Continue reading, Psalms 121' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Continue reading, Psalms 121/ })).toBeOnTheScreen();
   });
 });
