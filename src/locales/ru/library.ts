@@ -2,7 +2,7 @@ import type { Translation } from '../types';
 
 export const library: Translation<'ru'>['library'] = {
   title: 'Библиотека',
-  search: 'Название на иврите или англ.',
+  search: 'Поиск по названию',
   continueReading: 'Продолжить чтение',
   saved: 'Сохранено на телефоне',
   shelf: 'Для самоанализа',
@@ -52,7 +52,7 @@ export const library: Translation<'ru'>['library'] = {
     approve: 'Всё равно сохранить',
     interrupted: 'Сохранение приостановлено.',
     storageFailed: 'На телефоне не хватает места. Освободите его и повторите.',
-    needsApproval: 'Книга больше {{limit}}: около {{size}}. Лучше использовать Wi-Fi.',
+    needsApproval: 'Книга больше {{limit}}: около {{size}}. Лучше по Wi-Fi.',
     tooLarge: 'Книгу больше {{limit}} сохранить нельзя. Её можно читать онлайн.',
   },
   remove: {

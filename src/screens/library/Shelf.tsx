@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: spacing.xs,
   },
   spine: { width: 6 },
-  titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 6, paddingVertical: spacing.sm },
+  titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
   reversed: { flexDirection: 'column-reverse' },
   hebrewTitle: { minHeight: 48, justifyContent: 'center' },
   englishTitle: { minHeight: 36, justifyContent: 'center' },

@@ -51,7 +51,7 @@ export function StyledText({ runs, language, options }: StyledTextProps): ReactN
     const uprightFamily = run.isBold ? typeface.bold : typeface.regular;
     return {
       fontFamily: run.isItalic ? typeface.italic : uprightFamily,
-      fontSize: run.size ? fontSize * SIZE_RATIOS[run.size] : fontSize,
+      fontSize: run.size ? fontSize * SIZE_RATIOS[run.size] : undefined,
       textDecorationLine: run.isUnderlined ? 'underline' : 'none',
     };
   }
