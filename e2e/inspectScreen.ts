@@ -1,7 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const RELAYOUT_MS = 400;
+const RELAYOUT_MS = 300;
+/** A component can answer the new layout with another font size, which must be scaled in turn. */
+const SCALING_PASS_COUNT = 3;
 
 /**
  * The browser has no system text size, so this scales the font size and line height of every text and input, as a phone
@@ -41,7 +43,7 @@ function scaleText(page: Page, textScale: number) {
 }
 
 export async function saveScreenshot(page: Page, path: string, textScale: number) {
-  if (textScale !== 1) {
+  for (let pass = 0; textScale !== 1 && pass < SCALING_PASS_COUNT; pass++) {
     await scaleText(page, textScale);
     await page.waitForTimeout(RELAYOUT_MS);
   }

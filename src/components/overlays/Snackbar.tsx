@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
     boxShadow: cardShadow,
   },
   // A long action label moves to its own line instead of squeezing the message.
-  text: { flexGrow: 1, flexBasis: '62%', paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexBasis: '70%', paddingVertical: spacing.md },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));
