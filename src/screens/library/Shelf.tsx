@@ -12,6 +12,8 @@ import { TileGrid, useColumnCount } from './TileGrid';
 import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 const MIN_COVER_WIDTH = 92;
+/** The column counts at which the six covers fill every row. */
+const FULL_ROW_COUNTS = [6, 3, 2];
 const COVER_ALPHA_HEX = '24';
 const COVER_COLORS: readonly CategoryColor[] = ['blue', 'gold', 'green', 'teal', 'purple', 'pink'];
 
@@ -48,8 +50,10 @@ export function Shelf(): ReactNode {
   const navigation = useAppNavigation();
   const { categoryColors } = useTheme();
   const formatTitles = useFormatTitles();
+  const fittingCount = useColumnCount(MIN_COVER_WIDTH);
+  const columnCount = FULL_ROW_COUNTS.find((count) => count <= fittingCount) ?? 1;
   return (
-    <TileGrid columnCount={Math.min(useColumnCount(MIN_COVER_WIDTH), 3)}>
+    <TileGrid columnCount={columnCount}>
       {SHELF.map(({ bookTitle, name }, index) => {
         const tint = categoryColors[COVER_COLORS[index] ?? 'slate'];
         return (
@@ -78,7 +82,7 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: spacing.xs,
   },
   spine: { width: 6 },
-  titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   reversed: { flexDirection: 'column-reverse' },
   hebrewTitle: { minHeight: 48, justifyContent: 'center' },
   englishTitle: { minHeight: 36, justifyContent: 'center' },
