@@ -22,5 +22,6 @@ export const browserFiles: Files = {
   shareJsonFile: async (fileName, text) =>
     downloadUrl(URL.createObjectURL(new Blob([text], { type: 'application/json' })), fileName),
   shareImage: async (uri) => downloadUrl(uri, 'pinkas.png'),
+  revokeSharedFiles: async () => undefined,
   clearCache: async () => undefined,
 };

@@ -42,6 +42,7 @@ export function applyDevControls(base: Services, controls: DevControls): Service
     },
     clock: {
       now: () => new Date(base.clock.now().getTime() + controls.getState().clockOffsetMs),
+      getMonotonicMs: () => base.clock.getMonotonicMs(),
       getTimeZone: () => base.clock.getTimeZone(),
       subscribe: (listener) =>
         combineSubscriptions(base.clock.subscribe(listener), watchControl('clockOffsetMs', listener)),

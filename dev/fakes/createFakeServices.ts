@@ -26,6 +26,7 @@ export function createFakeServices(crypto: Crypto, _controls: DevControls): Fake
     biometrics: createFakeBiometrics(null, true),
     clock: {
       now: () => new Date(),
+      getMonotonicMs: () => performance.now(),
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       subscribe: subscribeToNothing,
     },

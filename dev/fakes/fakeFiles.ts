@@ -24,6 +24,7 @@ export function createFakeFiles(): FakeFiles {
       files.sharedFiles.push({ fileName, text });
     },
     shareImage: async (uri) => void files.sharedImageUris.push(uri),
+    revokeSharedFiles: () => files.clearCache(),
     clearCache: async () => {
       files.cachedFileNames = [];
     },

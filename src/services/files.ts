@@ -12,6 +12,8 @@ export interface Files {
   shareJsonFile(fileName: string, text: string): Promise<void>;
   /** Opens the system share sheet with a PNG from `ViewCapture`. */
   shareImage(uri: string): Promise<void>;
+  /** Removes the files of a share sheet that is still open, so that it cannot send them from above the lock. */
+  revokeSharedFiles(): Promise<void>;
   /** Removes the cached copies of exported, picked and captured files. */
   clearCache(): Promise<void>;
 }

@@ -7,6 +7,8 @@ const MINUTE_MS = 60_000;
 export const deviceClock: Clock = {
   now: () => new Date(),
 
+  getMonotonicMs: () => performance.now(),
+
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
 
   subscribe(listener) {

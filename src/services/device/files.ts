@@ -30,6 +30,13 @@ export const deviceFiles: Files = {
 
   shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' }),
 
+  async revokeSharedFiles() {
+    // Android's share sheet is another activity, and the app that it started may still be reading the file.
+    if (Platform.OS !== 'ios') return;
+    deleteCacheDirectory('exported');
+    deleteCacheDirectory('captured');
+  },
+
   async clearCache() {
     for (const kind of CACHED_FILE_KINDS) deleteCacheDirectory(kind);
   },

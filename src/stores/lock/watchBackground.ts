@@ -5,11 +5,11 @@ import type { Unsubscribe } from '../../services/types';
 import type { LockState } from './lockState';
 
 /** Tracks `isAppActive`, and locks on a resume after the background timeout. */
-export function watchBackground({ appState, clock }: Services, store: StoreApi<LockState>): Unsubscribe {
+export function watchBackground({ appState, clock, files }: Services, store: StoreApi<LockState>): Unsubscribe {
   let backgroundStart: ClockReading | null = null;
 
   function readClocks(): ClockReading {
-    return { wallMs: clock.now().getTime(), monotonicMs: performance.now() };
+    return { wallMs: clock.now().getTime(), monotonicMs: clock.getMonotonicMs() };
   }
 
   return appState.subscribe((appStatus) => {
@@ -19,10 +19,10 @@ export function watchBackground({ appState, clock }: Services, store: StoreApi<L
 
     const hasTimedOut = backgroundStart !== null && hasBackgroundTimedOut(backgroundStart, readClocks());
     backgroundStart = null;
+    if (!hasTimedOut || !store.getState().isEnabled) return store.setState({ isAppActive: true });
     // One update, so that no render sees the app active and not yet locked.
-    store.setState(({ isEnabled, status }) => ({
-      isAppActive: true,
-      status: isEnabled && hasTimedOut ? 'locked' : status,
-    }));
+    store.setState({ isAppActive: true, status: 'locked' });
+    // A file that could not be removed is removed at the next launch.
+    files.revokeSharedFiles().catch(() => undefined);
   });
 }

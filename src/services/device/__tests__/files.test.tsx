@@ -97,6 +97,16 @@ describe('deviceFiles.shareImage', () => {
   });
 });
 
+describe('deviceFiles.revokeSharedFiles', () => {
+  it('removes the export on iOS, and leaves it to the receiving app on Android', async () => {
+    await deviceFiles.shareJsonFile('backup.json', '{}');
+
+    await deviceFiles.revokeSharedFiles();
+
+    expect(listFiles()).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  });
+});
+
 describe('deviceFiles.clearCache', () => {
   it('removes exported, picked and captured files', async () => {
     mockPickedDocument('{}');

@@ -39,6 +39,15 @@ describe('resume', () => {
     expect(lock.getState().status).toBe('locked');
   });
 
+  it('revokes the file of an open share sheet when it locks', async () => {
+    const { device } = await createDeviceWithPin();
+    await device.services.files.shareJsonFile('backup.json', '{}');
+
+    device.simulateBackground(60_000);
+
+    expect(device.fakes.files.cachedFileNames).toEqual([]);
+  });
+
   it('does not add up separate periods in the background', async () => {
     const { device, lock } = await createDeviceWithPin();
 
