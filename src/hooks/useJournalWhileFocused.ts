@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { Journal } from '../../domain/schema';
-import { useStores } from '../../hooks/useStores';
+import type { Journal } from '../domain/schema';
+import { useStores } from './useStores';
 
 /** A tab stays mounted behind the others. This holds its journal until it returns, so a tick does not render it. */
 export function useJournalWhileFocused(): Journal {

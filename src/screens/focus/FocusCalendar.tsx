@@ -50,6 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     width: '100%',
     maxWidth: 42,
+    maxHeight: 42,
     aspectRatio: 1,
     padding: 2,
     borderRadius: radius.pill,

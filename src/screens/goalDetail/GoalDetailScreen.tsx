@@ -11,7 +11,7 @@ import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { useJournalWhileFocused } from '../progress/useJournalWhileFocused';
+import { useJournalWhileFocused } from '../../hooks/useJournalWhileFocused';
 import { GoalOverview } from './GoalOverview';
 import { RecentWeeks } from './RecentWeeks';
 import { WeekdayPattern } from './WeekdayPattern';

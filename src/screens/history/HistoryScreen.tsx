@@ -8,7 +8,7 @@ import { getHebrewMonth } from '../../domain/hebrewCalendar';
 import { findHistoryStartDate, listHistoryDays, summarizeHistoryDays } from '../../domain/history';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { useJournalWhileFocused } from '../progress/useJournalWhileFocused';
+import { useJournalWhileFocused } from '../../hooks/useJournalWhileFocused';
 import { MonthCalendar } from './MonthCalendar';
 import { OccasionList } from './OccasionList';
 

@@ -28,7 +28,7 @@ function GoalRows({ goals }: { goals: GoalPoints[] }): ReactNode {
           key={id}
           title={deletedAt ? t('today.removedGoal', { title }) : title}
           subtitle={t('common.pointCount', { count: points })}
-          onPress={deletedAt ? undefined : () => navigation.navigate('GoalDetail', { goalId: id })}
+          onPress={() => navigation.navigate('GoalDetail', { goalId: id })}
         />
       ))}
       {showMoreButton}

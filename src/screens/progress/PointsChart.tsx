@@ -12,7 +12,6 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const AXIS_ALIGNMENTS = ['start', 'center', 'end'] as const;
 
 function Bars({ days, selectedIndex }: { days: DayPoints[]; selectedIndex: number }): ReactNode {
@@ -68,13 +67,17 @@ export function PointsChart({ days }: { days: DayPoints[] }): ReactNode {
     <View style={styles.chart}>
       <View
         accessible
-        role="slider"
+        // iOS has no mapping for role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('progress.chart.label')}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
         aria-valuenow={selectedIndex}
         aria-valuetext={`${dayLabel}: ${pointsLabel}`}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('progress.chart.nextDay') },
+          { name: 'decrement', label: t('progress.chart.previousDay') },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }

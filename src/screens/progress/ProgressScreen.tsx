@@ -18,7 +18,7 @@ import { AchievementGrid } from './AchievementGrid';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { PointsCard } from './PointsCard';
 import { TotalTiles } from './TotalTiles';
-import { useJournalWhileFocused } from './useJournalWhileFocused';
+import { useJournalWhileFocused } from '../../hooks/useJournalWhileFocused';
 
 function NoProgressState({ hasGoals }: { hasGoals: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/renderApp';
 
-const getChart = () => screen.getByRole('slider');
+const getChart = () => screen.getByRole('adjustable');
 
 async function openProgress(options = {}, tabName = 'Progress') {
   const app = await renderApp({ scenario: 'sample', ...options });
@@ -18,7 +18,7 @@ describe('ProgressScreen', () => {
   it('shows a new user an empty state in place of the chart', async () => {
     await openProgress({ scenario: 'no-goals' });
     expect(screen.getByText('Your path starts here')).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('shows the current and the best streak', async () => {
