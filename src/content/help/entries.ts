@@ -46,13 +46,13 @@ export const HELP_ENTRIES = [
   },
   {
     id: 'missingGoal',
-    keywords: ['goal + missing', 'goal + not + appear', 'goal + add + missing'],
+    keywords: ['goal + missing', 'goal + not + appear|search', 'goal + add + missing'],
     destination: 'goals',
   },
   { id: 'tickGoal', keywords: ['tick', 'tick + goal|mistake|delete|undo', 'undo'], destination: 'today' },
   {
     id: 'goalLibrary',
-    keywords: ['package', 'ideas|package|library + goal', 'package + add|ideas'],
+    keywords: ['package', 'ideas|package|library + goal', 'package + add|ideas', 'ideas + add|focus'],
     destination: 'goalLibrary',
   },
   {
@@ -72,7 +72,7 @@ export const HELP_ENTRIES = [
     id: 'streak',
     keywords: [
       'streak',
-      'streak + lose|missing|reset|restore|earn',
+      'streak + lose|missing|reset|restore|earn|catchUp',
       'skip',
       'skip + streak',
       'streak + pastDay|mistake|problem',
@@ -81,7 +81,7 @@ export const HELP_ENTRIES = [
   },
   {
     id: 'restDayStreak',
-    keywords: ['streak + shabbat|festival', 'streak + shabbat|festival + lose|reset|not|pause'],
+    keywords: ['streak + shabbat|festival', 'streak + shabbat|festival + lose|reset|not|pause|skip'],
     destination: 'settings',
   },
   {
@@ -94,6 +94,7 @@ export const HELP_ENTRIES = [
       'catchUp',
       'tick|edit + past',
       'edit + past + weekday',
+      'tick + weekday + catchUp|forgot|past',
     ],
     destination: 'today',
   },
@@ -226,7 +227,11 @@ export const HELP_ENTRIES = [
   },
   { id: 'libraryError', keywords: ['book|library + problem', 'book|library + not + appear'], destination: 'library' },
   { id: 'quote', keywords: ['quote', 'quote + day|readerOption'], destination: 'inspiration' },
-  { id: 'share', keywords: ['share', 'share + day|quote|goal|progress|points'], destination: 'share' },
+  {
+    id: 'share',
+    keywords: ['share', 'share + day|quote|goal|progress|points|review', 'share + review + day'],
+    destination: 'share',
+  },
   { id: 'sos', keywords: ['sos'], destination: 'sos' },
   { id: 'language', keywords: ['language|hebrew', 'language|hebrew + edit'], destination: 'settings' },
   { id: 'appearance', keywords: ['appearance', 'appearance + edit|turnOn|turnOff|style'], destination: 'settings' },

@@ -35,7 +35,8 @@ function matchEntry({ keywords, boost }: ParsedEntry, questionTerms: Set<string>
 
 /** Tells "how do points work" from "the boiling point of water", by the share of words that the help knows. */
 function isOnTopic(words: QuestionWord[], match: EntryMatch): boolean {
-  const contentWords = words.filter(({ isStopWord }) => !isStopWord);
+  // A word that only resembles a stop word is more often an unknown word than a typo.
+  const contentWords = words.filter(({ isStopWord, hasTypo }) => !isStopWord || hasTypo);
   const knownWords = contentWords.filter(({ terms }) => terms.length > 0);
   const knownWeight = knownWords.reduce((sum, { hasTypo }) => sum + (hasTypo ? TYPO_WEIGHT : 1), 0);
   const isStrong = match.terms.size > 1 || DISTINCTIVE_TERMS.some((term) => match.terms.has(term));

@@ -50,6 +50,10 @@ describe('HelpBot.findEntry', () => {
     expect(findEntryId('en', 'the melting point of copper')).toBeNull();
   });
 
+  it('counts a word that only resembles a stop word as unknown', () => {
+    expect(findEntryId('fr', 'un bon resto dans le marais')).toBeNull();
+  });
+
   it.each(['', '   ', '???', '🙂'])('finds nothing for %j', (question) => {
     expect(findEntryId('en', question)).toBeNull();
   });
@@ -112,7 +116,11 @@ describe('words of distress', () => {
     ['en', 'will shabbos kill my streak'],
     ['en', 'my phone died, how do I restore'],
     ['en', 'I don’t live in Israel'],
+    ['en', 'the import keeps failing'],
     ['he', 'איך מונעים אובדן נתונים'],
+    ['he', 'נשבר לי הרצף'],
+    ['he', 'איך אני מאפס את הכל'],
+    ['ru', 'разбил телефон, как перенести данные'],
     ['es', 'no quiero cortar mi racha'],
     ['ru', 'я не живу в Израиле'],
     ['fr', 'je ne vis pas en Israël'],

@@ -4,12 +4,14 @@ import set1 from './questions/set1.json';
 import set2 from './questions/set2.json';
 import set3 from './questions/set3.json';
 import set4 from './questions/set4.json';
+import set5 from './questions/set5.json';
+import set6 from './questions/set6.json';
 
 const MAX_MISS_RATE = 0.1;
 
 describe.each(LANGUAGES)('help accuracy in %s', (language) => {
   const bot = createHelpBot(language);
-  const results = [set1, set2, set3, set4]
+  const results = [set1, set2, set3, set4, set5, set6]
     .flatMap((questionSet) => Object.entries(questionSet[language]))
     .map(([question, expectedId]) => ({ question, expectedId, actualId: bot.findEntry(question)?.id ?? null }));
 
