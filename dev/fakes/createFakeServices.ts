@@ -42,6 +42,7 @@ export function createFakeServices(crypto: Crypto, _controls: DevControls): Fake
     splashScreen: { hide: doNothing },
     storage: enforceAndroidValueLimit(createMemoryStorage()),
     timePicker: createFakeTimePicker(),
+    systemTheme: { setAppearance: doNothing },
     viewCapture: { capturePng: async () => 'file:///cache/capture.png' },
     sefariaApiKey: null,
   };

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ThemeContext } from '../theme/ThemeContext';
 import { HeaderDate } from './HeaderDate';
 import { IconButton } from './IconButton';
 import { NightSky } from './NightSky';
+import { SystemBars } from './SystemBars';
 
 interface NightScreenProps extends PropsWithChildren {
   onBack?(): void;
@@ -25,7 +25,7 @@ export function NightScreen({ onBack, footer, dawnOpacity = 0.4, children }: Nig
   return (
     <ThemeContext value={nightTheme}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <StatusBar style="light" />
+        <SystemBars />
         <NightSky dawnOpacity={dawnOpacity} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.header}>

@@ -12,6 +12,7 @@ import type { Notifier } from './notifier';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { SplashScreen } from './splashScreen';
+import type { SystemTheme } from './systemTheme';
 import type { TimePicker } from './timePicker';
 import type { ViewCapture } from './viewCapture';
 
@@ -31,6 +32,7 @@ export interface Services {
   secureStorage: SecureStorage;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
+  systemTheme: SystemTheme;
   timePicker: TimePicker;
   viewCapture: ViewCapture;
   /** Sent to Sefaria as `x-api-key`. Null when the build provides none. */

@@ -13,6 +13,7 @@ import { deviceNotifier } from './notifier';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStorage } from './secureStorage';
 import { holdSplashScreen } from './splashScreen';
+import { deviceSystemTheme } from './systemTheme';
 import { deviceTimePicker } from './timePicker';
 import { deviceViewCapture } from './viewCapture';
 
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     secureStorage: deviceSecureStorage,
     splashScreen: holdSplashScreen(),
     storage: deviceKeyValueStorage,
+    systemTheme: deviceSystemTheme,
     timePicker: deviceTimePicker,
     viewCapture: deviceViewCapture,
     sefariaApiKey: process.env.EXPO_PUBLIC_SEFARIA_API_KEY || null,
