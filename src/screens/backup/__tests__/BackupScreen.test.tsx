@@ -6,7 +6,7 @@ import { renderApp } from '../../../../test/renderApp';
 async function openSettingsRow(rowName) {
   const app = await renderApp({ scenario: 'sample' });
   await app.press('Settings', 'tab');
-  await app.press(rowName);
+  await app.press(new RegExp(`^${rowName}`));
   return app;
 }
 

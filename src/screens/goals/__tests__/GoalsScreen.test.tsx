@@ -1,4 +1,3 @@
-import '../../../../test/mockReanimatedRuntime';
 import { screen } from '@testing-library/react-native';
 import { saveGoal } from '../../../../test/createTestDevice';
 import { renderApp } from '../../../../test/renderApp';

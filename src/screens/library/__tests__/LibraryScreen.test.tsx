@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { act, screen } from '@testing-library/react-native';
 import { createResponse } from '../../../../dev/sefaria/createFakeSefaria';
 import { PIRKEI_AVOT } from '../../../../dev/sefaria/fixtures/mishnahAndTalmud';

@@ -1,4 +1,3 @@
-import '../../../../test/mockReanimatedRuntime';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/renderApp';
 import { darkTheme } from '../../../theme/colors';

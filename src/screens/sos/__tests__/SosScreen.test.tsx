@@ -5,12 +5,6 @@ import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { SOS_QUOTES } from '../../../content/quoteLibrary';
 import { shiftClock } from '../../../../dev/controls/devControls';
 
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated'),
-  __esModule: true,
-  useReducedMotion: jest.fn(),
-}));
-
 beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 /** Returns during the first second of the inhale. */
