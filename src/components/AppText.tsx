@@ -25,11 +25,14 @@ export function AppText({
   const locale = useLocale();
   const script = chooseTextScript(typeof textProps.children === 'string' ? textProps.children : '', locale.script);
   const writingDirection = script === 'hebrew' ? 'rtl' : 'ltr';
+  const fontStyle = getFontStyle(variant, script);
+  // Android scales lineHeight without limit, so text that limits its own scale uses the font's line height.
+  const lineHeight = textProps.maxFontSizeMultiplier === undefined ? fontStyle.lineHeight : undefined;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[getFontStyle(variant, script), { color: colors[color], textAlign: align, writingDirection }, style]}
+      style={[{ ...fontStyle, lineHeight, color: colors[color], textAlign: align, writingDirection }, style]}
     />
   );
 }

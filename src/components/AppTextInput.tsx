@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { chooseTextScript } from '../domain/text';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../theme/ThemeContext';
@@ -33,9 +33,9 @@ export function AppTextInput({ variant = 'body', style, ...inputProps }: AppText
           outlineWidth: 0,
           textAlign: script === 'hebrew' ? 'right' : 'left',
           writingDirection: script === 'hebrew' ? 'rtl' : 'ltr',
-          // iOS mirrors `left` and `right` in a right-to-left layout, and Android does not.
-          direction: 'ltr',
         },
+        // iOS mirrors `left` and `right` in a right-to-left layout, and Android does not.
+        Platform.OS === 'ios' && { direction: 'ltr' },
         style,
       ]}
     />

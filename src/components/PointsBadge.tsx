@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 export function PointsBadge({ points }: { points: number }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
+    // Android ignores writingDirection, and would move the plus sign in a right-to-left layout.
+    <View style={[styles.badge, { direction: 'ltr' }]}>
       <AppText variant="captionStrong" color="pointsText" style={styles.text}>{`+${points}`}</AppText>
     </View>
   );

@@ -9,7 +9,7 @@ export function usePagedItems<Item>(items: readonly Item[]): { visibleItems: Ite
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const showMoreButton = items.length > visibleCount && (
-    <Button variant="plain" label={t('progress.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+    <Button variant="plain" label={t('common.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
   );
   return { visibleItems: items.slice(0, visibleCount), showMoreButton };
 }

@@ -49,7 +49,9 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       <OverlayLayer overlay={queue[0]} />
-      {snackbarMessage && <Snackbar {...snackbarMessage} onActionPress={() => setSnackbarMessage(null)} />}
+      {snackbarMessage && (
+        <Snackbar {...snackbarMessage} isAtTop={queue.length > 0} onActionPress={() => setSnackbarMessage(null)} />
+      )}
     </OverlaysContext>
   );
 }

@@ -33,7 +33,11 @@ export function Sheet({ title, picture, footer, children }: SheetProps): ReactNo
   }));
   useAnnouncement(title);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
+    >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
       </Animated.View>

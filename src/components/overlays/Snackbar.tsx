@@ -13,7 +13,13 @@ import { Touchable } from '../Touchable';
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 84;
 
-export function Snackbar({ text, action, onActionPress }: SnackbarMessage & { onActionPress?(): void }): ReactNode {
+interface SnackbarProps extends SnackbarMessage {
+  /** Keeps clear of the buttons of an open overlay. */
+  isAtTop?: boolean;
+  onActionPress?(): void;
+}
+
+export function Snackbar({ text, action, isAtTop, onActionPress }: SnackbarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const visibility = useTimedValue(1, durationMs.normal, 0);
@@ -21,9 +27,10 @@ export function Snackbar({ text, action, onActionPress }: SnackbarMessage & { on
     opacity: visibility.get(),
     transform: [{ translateY: (1 - visibility.get()) * spacing.md }],
   }));
+  const position = isAtTop ? { top: insets.top + spacing.md } : { bottom: insets.bottom + BOTTOM_OFFSET };
   useAnnouncement(text);
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passive]}>
+    <View style={[styles.anchor, position, !action && styles.passive]}>
       <Animated.View role="alert" style={[styles.snackbar, entranceStyle]}>
         <AppText variant="label" color="background" style={styles.text}>
           {text}

@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   notNow: 'Not now',
   save: 'Save',
+  showMore: 'Show more',
   today: 'Today',
   tryAgain: 'Try again',
   dayCount_one: '{{count, number}} day',

@@ -50,7 +50,6 @@ export const progress = {
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
   totalPoints: 'Total points',
-  showMore: 'Show more',
   empty: {
     title: 'Your path starts here',
     message: 'Tick your first goal, and your streak and points will begin to grow on this page.',

@@ -12,6 +12,7 @@ export const common: Translation<'es'>['common'] = {
   loading: 'Cargando',
   notNow: 'Ahora no',
   save: 'Guardar',
+  showMore: 'Mostrar más',
   today: 'Hoy',
   tryAgain: 'Reintentar',
   dayCount_one: '{{count, number}} día',

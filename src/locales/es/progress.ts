@@ -52,7 +52,6 @@ export const progress: Translation<'es'>['progress'] = {
   currentStreak: 'Racha actual',
   bestStreak: 'Mejor racha',
   totalPoints: 'Puntos totales',
-  showMore: 'Mostrar más',
   empty: {
     title: 'Tu camino empieza aquí',
     message: 'Marca tu primera meta y tu racha y tus puntos empezarán a crecer en esta página.',

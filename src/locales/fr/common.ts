@@ -12,6 +12,7 @@ export const common: Translation<'fr'>['common'] = {
   loading: 'Chargement',
   notNow: 'Plus tard',
   save: 'Enregistrer',
+  showMore: 'Afficher plus',
   today: 'Aujourd’hui',
   tryAgain: 'Réessayer',
   dayCount_one: '{{count, number}} jour',

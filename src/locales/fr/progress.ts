@@ -52,7 +52,6 @@ export const progress: Translation<'fr'>['progress'] = {
   currentStreak: 'Série',
   bestStreak: 'Record',
   totalPoints: 'Points',
-  showMore: 'Afficher plus',
   empty: {
     title: 'Votre chemin commence ici',
     message: 'Cochez votre premier objectif : votre série et vos points grandiront sur cette page.',

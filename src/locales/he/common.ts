@@ -12,6 +12,7 @@ export const common: Translation<'he'>['common'] = {
   loading: 'בטעינה',
   notNow: 'לא עכשיו',
   save: 'שמירה',
+  showMore: 'להציג עוד',
   today: 'היום',
   tryAgain: 'ניסיון נוסף',
   dayCount_one: 'יום אחד',

@@ -52,7 +52,6 @@ export const progress: Translation<'he'>['progress'] = {
   currentStreak: 'רצף נוכחי',
   bestStreak: 'רצף שיא',
   totalPoints: 'סך הנקודות',
-  showMore: 'להציג עוד',
   empty: {
     title: 'כאן מתחילה הדרך',
     message: 'אחרי סימון היעד הראשון, הרצף והנקודות יתחילו לצמוח בעמוד הזה.',

@@ -12,6 +12,7 @@ export const common: Translation<'ru'>['common'] = {
   loading: 'Загрузка',
   notNow: 'Не сейчас',
   save: 'Сохранить',
+  showMore: 'Показать ещё',
   today: 'Сегодня',
   tryAgain: 'Повторить',
   dayCount_one: '{{count, number}} день',

@@ -52,7 +52,6 @@ export const progress: Translation<'ru'>['progress'] = {
   currentStreak: 'Серия',
   bestStreak: 'Рекорд',
   totalPoints: 'Баллы',
-  showMore: 'Показать ещё',
   empty: {
     title: 'Ваш путь начинается здесь',
     message: 'Отметьте первую цель, и на этой странице начнут расти ваша серия и баллы.',

@@ -77,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     width: '90%',
     maxWidth: MIN_TOUCH_SIZE,
+    maxHeight: MIN_TOUCH_SIZE,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -46,6 +46,12 @@ export function PointsCard({ trend }: { trend: PointsTrend }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, marginBottom: spacing.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    marginBottom: spacing.xs,
+  },
   comparison: { flex: 1, minWidth: 130 },
 });

@@ -5,6 +5,7 @@ import { applyHebrewOptions } from '../../domain/library/hebrewText';
 import type { TextRun } from '../../domain/library/markup';
 import type { ReaderOptions } from '../../domain/library/readingState';
 import type { Bilingual } from '../../domain/library/savedBookSchema';
+import { detectScript } from '../../domain/text';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../theme/ThemeContext';
 import { FONT_FAMILIES, SOURCE_LINE_HEIGHT_RATIO } from '../../theme/typography';
@@ -32,6 +33,8 @@ const TYPEFACES = {
   },
 } as const;
 
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
 interface StyledTextProps {
   runs: readonly TextRun[];
   language: keyof Bilingual;
@@ -44,6 +47,9 @@ export function StyledText({ runs, language, options }: StyledTextProps): ReactN
   const { direction } = useLocale();
   const typeface = TYPEFACES[language];
   const fontSize = (typeface.fontSize * options.textPercent) / 100;
+  // Android ignores writingDirection and follows the first letter, which in a translation can be a Hebrew one.
+  const startsInHebrew = detectScript(runs.map((run) => run.text).join('')) === 'hebrew';
+  const needsDirectionMark = startsInHebrew !== (language === 'he');
 
   function getRunStyle(run: TextRun): TextStyle {
     if (run.isFootnoteMarker)
@@ -66,6 +72,7 @@ export function StyledText({ runs, language, options }: StyledTextProps): ReactN
         writingDirection: typeface.direction,
       }}
     >
+      {needsDirectionMark && DIRECTION_MARKS[typeface.direction]}
       {runs.map((run, index) => (
         <TextSpan key={index} style={getRunStyle(run)}>
           {run.isFootnoteMarker ? `[${run.text}]` : applyHebrewOptions(run.text, options)}
