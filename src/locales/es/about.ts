@@ -11,7 +11,7 @@ export const about: Translation<'es'>['about'] = {
   topics: {
     storage: {
       title: 'Tu diario se queda en este teléfono',
-      message: 'No hay cuenta, servidor, publicidad ni analíticas. No se recoge nada sobre ti.',
+      message: 'No hay cuenta, servidor, publicidad ni analítica. No se recoge nada sobre ti.',
     },
     network: {
       title: 'Solo la Biblioteca se conecta',

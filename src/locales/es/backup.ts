@@ -11,7 +11,7 @@ export const backup: Translation<'es'>['backup'] = {
   },
   export: {
     title: 'Guarda una copia',
-    message: 'Un solo archivo contiene tus metas, días, notas, ajustes y libros guardados. Nunca incluye tu PIN.',
+    message: 'Un solo archivo contiene tus metas, días, reflexiones, ajustes y libros guardados. Nunca incluye tu PIN.',
     notEncrypted: 'El archivo no está cifrado. Quien lo tenga puede leerlo, así que guárdalo en un lugar privado.',
     button: 'Exportar copia',
     failed: 'No se pudo crear la copia. Libera espacio e inténtalo de nuevo.',
@@ -75,14 +75,14 @@ export const backup: Translation<'es'>['backup'] = {
   },
   reminder: {
     title: '¿Hora de hacer una copia?',
-    message: 'Tu diario solo está en este teléfono. Una copia lo protege si lo pierdes.',
+    message: 'Tu diario solo está en este teléfono. Una copia lo protege si pierdes el teléfono.',
     button: 'Hacer copia',
   },
   erase: {
     title: 'Eliminar todos los datos',
     warningTitle: 'No se puede deshacer',
     warning:
-      'Tus metas, días, notas, logros, libros guardados, recordatorios y PIN se borran de este teléfono. Solo una copia de seguridad puede recuperar el diario.',
+      'Tus metas, días, reflexiones, logros, libros guardados, recordatorios y PIN se borran de este teléfono. Solo una copia de seguridad puede recuperar el diario.',
     exportFirst: 'Exportar antes una copia',
     word: 'ELIMINAR',
     prompt: 'Escribe «{{word}}» para confirmar',

@@ -78,7 +78,7 @@ export const diary: Translation<'es'>['diary'] = {
   },
   restDays: {
     title: {
-      shabbat: '¿Qué tal Shabat?',
+      shabbat: '¿Qué tal el Shabat?',
       yomTov: '¿Qué tal la fiesta?',
     },
     deadline: {

@@ -15,7 +15,7 @@ export const help: Translation<'es'>['help'] = {
     privacy: '¿Quién puede ver mi diario?',
   },
   topics: {
-    backup: 'Respaldo',
+    backup: 'Copia',
     lock: 'Bloqueo',
     points: 'Puntos',
     reminders: 'Recordatorios',

@@ -5,7 +5,7 @@ export const library: Translation<'es'>['library'] = {
   search: 'Título en hebreo o inglés',
   continueReading: 'Seguir leyendo',
   saved: 'Guardados sin conexión',
-  shelf: 'Para el examen del alma',
+  shelf: 'Para el balance del alma',
   browse: 'Explorar',
   offline: 'Sin conexión – se muestran los libros guardados',
   sectionCount_one: '{{count, number}} sección',
@@ -31,7 +31,7 @@ export const library: Translation<'es'>['library'] = {
     title: 'No se pudo cargar — reintenta',
     request: 'No se puede acceder a Sefaria ahora. Tus libros guardados no cambiaron.',
     offline: 'No hay conexión y este texto no está guardado en tu teléfono.',
-    rateLimited: 'Sefaria está ocupada. Espera un minuto.',
+    rateLimited: 'Sefaria está saturada. Espera un minuto.',
   },
   book: {
     contents: 'Índice',

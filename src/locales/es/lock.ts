@@ -33,7 +33,7 @@ export const lock: Translation<'es'>['lock'] = {
     title: '¿Olvidaste tu PIN?',
     heading: 'El PIN no se puede recuperar',
     message:
-      'La única forma de volver a entrar es borrar todo lo que hay en Pinkas: metas, días, notas y libros guardados. No se puede deshacer. Si tienes una copia de seguridad, podrás restaurarla después.',
+      'La única forma de volver a entrar es borrar todo lo que hay en Pinkas: metas, días, reflexiones y libros guardados. No se puede deshacer. Si tienes una copia de seguridad, podrás restaurarla después.',
   },
   missing: {
     title: 'El bloqueo está desactivado',

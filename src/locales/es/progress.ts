@@ -54,7 +54,7 @@ export const progress: Translation<'es'>['progress'] = {
   totalPoints: 'Puntos totales',
   empty: {
     title: 'Tu camino empieza aquí',
-    message: 'Marca tu primera meta y tu racha y tus puntos empezarán a crecer en esta página.',
+    message: 'Cuando marques tu primera meta, tu racha y tus puntos empezarán a crecer en esta página.',
     openToday: 'Ver las metas de hoy',
   },
   chart: {

@@ -19,6 +19,6 @@ export const settings: Translation<'es'>['settings'] = {
     diaspora: 'Diáspora',
   },
   skipRestDays: 'Shabat y las fiestas no cortan mi racha',
-  skipRestDaysHint: 'Se salta un día de descanso sin marcas',
+  skipRestDaysHint: 'Sin marcas, esos días no cuentan',
   showDisclaimer: 'Ver el aviso',
 };

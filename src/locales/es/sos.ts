@@ -14,7 +14,7 @@ export const sos: Translation<'es'>['sos'] = {
   },
   nextQuote: 'Otra cita',
   feelingsTitle: '¿Qué estoy sintiendo?',
-  nextEncouragement: 'Otra idea',
+  nextEncouragement: 'Otro mensaje',
   helpNote:
     'Esta app no sustituye la ayuda profesional. Si estás en peligro, llama ahora a los servicios de emergencia locales.',
 };

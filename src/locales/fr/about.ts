@@ -25,7 +25,8 @@ export const about: Translation<'fr'>['about'] = {
     },
     lock: {
       title: 'Le verrouillage protège l’écran',
-      message: 'Il empêche d’ouvrir l’app, mais ne chiffre pas le journal. Protégez aussi votre téléphone par un code.',
+      message:
+        'Il empêche les autres d’ouvrir l’application, mais ne chiffre pas le journal. Protégez aussi votre téléphone par un code.',
     },
     library: {
       title: 'Textes de la Bibliothèque',

@@ -12,7 +12,7 @@ export const backup: Translation<'fr'>['backup'] = {
   export: {
     title: 'Gardez une copie',
     message:
-      'Un seul fichier contient vos objectifs, jours, notes, réglages et livres enregistrés. Votre code n’y figure jamais.',
+      'Un seul fichier contient vos objectifs, jours, réflexions, réglages et livres enregistrés. Votre code n’y figure jamais.',
     notEncrypted: 'Le fichier n’est pas chiffré. Quiconque le détient peut le lire : gardez-le en lieu sûr.',
     button: 'Exporter la sauvegarde',
     failed: 'La sauvegarde n’a pas pu être écrite. Libérez de l’espace et réessayez.',
@@ -22,7 +22,7 @@ export const backup: Translation<'fr'>['backup'] = {
     title: 'Inclure les livres enregistrés ?',
     large:
       'Avec eux, le fichier pèse environ {{megabytes, number}} Mo, parfois trop pour être envoyé. Vous pourrez toujours les retélécharger.',
-    tooLargeTitle: 'Les livres ne tiennent pas',
+    tooLargeTitle: 'Les livres sont trop lourds',
     tooLarge:
       'Une sauvegarde contient jusqu’à {{limit}} Mo. Tout votre journal y sera, et vous pourrez retélécharger les livres.',
     include: 'Inclure les livres',
@@ -76,7 +76,7 @@ export const backup: Translation<'fr'>['backup'] = {
     },
   },
   reminder: {
-    title: 'Le moment d’une sauvegarde ?',
+    title: 'Et si vous sauvegardiez ?',
     message: 'Votre journal n’est que sur ce téléphone. Une copie le protège en cas de perte.',
     button: 'Sauvegarder',
   },
@@ -84,7 +84,7 @@ export const backup: Translation<'fr'>['backup'] = {
     title: 'Supprimer toutes les données',
     warningTitle: 'C’est irréversible',
     warning:
-      'Vos objectifs, jours, notes, réussites, livres enregistrés, rappels et code sont effacés de ce téléphone. Seule une sauvegarde peut restaurer le journal.',
+      'Vos objectifs, jours, réflexions, succès, livres enregistrés, rappels et code sont effacés de ce téléphone. Seule une sauvegarde peut restaurer le journal.',
     exportFirst: 'Exporter d’abord une sauvegarde',
     word: 'SUPPRIMER',
     prompt: 'Tapez « {{word}} » pour confirmer',

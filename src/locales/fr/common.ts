@@ -24,12 +24,12 @@ export const common: Translation<'fr'>['common'] = {
   pointCount_one: '{{count, number}} point',
   pointCount_many: '{{count, number}} points',
   pointCount_other: '{{count, number}} points',
-  doneOfTotal: '{{doneCount}} sur {{goalCount}} accomplis',
+  doneOfTotal: 'Accomplis : {{doneCount}} sur {{goalCount}}',
   tooLong: '{{limit, number}} caractères au maximum',
   discard: {
     title: 'Abandonner les modifications ?',
     message: 'Vos modifications n’ont pas été enregistrées.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Reprendre',
   },
 };

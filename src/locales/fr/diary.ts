@@ -15,7 +15,7 @@ export const diary: Translation<'fr'>['diary'] = {
     tooLong_other: 'Trop long pour être enregistré. Retirez {{count, number}} caractères.',
     closed: 'Ce jour est clos. Ce que vous avez écrit reste dans l’historique.',
     closedUnsaved:
-      'Ce jour s’est clos avant l’enregistrement de vos derniers changements. Vous pouvez encore les copier ici.',
+      'Ce jour a été clos avant l’enregistrement de vos derniers changements. Vous pouvez encore les copier ici.',
     draft: 'Une réflexion attend d’être enregistrée',
   },
   month: {
@@ -61,7 +61,7 @@ export const diary: Translation<'fr'>['diary'] = {
     completion_many: 'Fait {{doneCount, number}} fois sur {{count, number}} jours prévus',
     completion_other: 'Fait {{doneCount, number}} fois sur {{count, number}} jours prévus',
     since: 'Depuis le {{date}}',
-    paused: 'Cet objectif est en pause. Ces jours ne comptent pas.',
+    paused: 'Cet objectif est en pause. Les jours de pause ne comptent pas.',
     removed: 'Supprimé le {{date}}. Son historique est conservé.',
     weekdays: 'Par jour de la semaine',
     steadiestDay: 'Jour le plus régulier : {{day}}',

@@ -5,7 +5,7 @@ export const library: Translation<'fr'>['library'] = {
   search: 'Titre en hébreu ou en anglais',
   continueReading: 'Reprendre la lecture',
   saved: 'Disponibles hors ligne',
-  shelf: 'Pour l’examen de conscience',
+  shelf: 'Pour le bilan de l’âme',
   browse: 'Parcourir',
   offline: 'Hors ligne – livres enregistrés affichés',
   sectionCount_one: '{{count, number}} section',
@@ -31,14 +31,15 @@ export const library: Translation<'fr'>['library'] = {
     title: 'Chargement impossible — réessayez',
     request: 'Sefaria est injoignable pour le moment. Vos livres enregistrés sont intacts.',
     offline: 'Vous êtes hors ligne, et ce texte n’est pas enregistré sur votre téléphone.',
-    rateLimited: 'Sefaria est très sollicitée. Patientez une minute.',
+    rateLimited: 'Sefaria est très sollicité. Patientez une minute.',
   },
   book: {
     contents: 'Sommaire',
     readMore: 'Lire la suite',
     readLess: 'Réduire',
     unlistedTitle: 'Ce livre n’a pas de sommaire',
-    unlistedMessage: 'Les dictionnaires et les livres sans texte ne se lisent pas ici. Consultez-le sur sefaria.org.',
+    unlistedMessage:
+      'Les dictionnaires et les livres sans texte ne se lisent pas ici. Consultez ce livre sur sefaria.org.',
   },
   save: {
     start: 'Enregistrer hors ligne',
@@ -97,6 +98,6 @@ export const library: Translation<'fr'>['library'] = {
     textSize: 'Taille du texte',
     smaller: 'Réduire le texte',
     larger: 'Agrandir le texte',
-    divineName: 'Écrire le Nom divin ה׳\u200F',
+    divineName: 'Abréger le Nom divin en ה׳\u200F',
   },
 };

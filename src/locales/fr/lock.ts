@@ -33,7 +33,7 @@ export const lock: Translation<'fr'>['lock'] = {
     title: 'Code oublié ?',
     heading: 'Le code est irrécupérable',
     message:
-      'Le seul moyen de revenir est de tout supprimer dans Pinkas : objectifs, jours, notes et livres enregistrés. C’est irréversible. Si vous avez une sauvegarde, vous pourrez la restaurer ensuite.',
+      'Le seul moyen d’y accéder de nouveau est de tout supprimer dans Pinkas : objectifs, jours, réflexions et livres enregistrés. C’est irréversible. Si vous avez une sauvegarde, vous pourrez la restaurer ensuite.',
   },
   missing: {
     title: 'Le verrouillage est désactivé',
@@ -66,6 +66,7 @@ export const lock: Translation<'fr'>['lock'] = {
     warningTitle: 'Un code oublié est irrécupérable',
     warningMessage: 'Il ne resterait qu’à tout supprimer : gardez une sauvegarde récente.',
     openBackup: 'Sauvegarder',
-    notEncryption: 'Le verrouillage empêche d’ouvrir l’app. Il ne chiffre ni votre journal ni vos sauvegardes.',
+    notEncryption:
+      'Le verrouillage empêche les autres d’ouvrir l’application. Il ne chiffre ni votre journal ni vos sauvegardes.',
   },
 };

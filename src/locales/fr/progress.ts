@@ -68,7 +68,7 @@ export const progress: Translation<'fr'>['progress'] = {
     same: '{{unit}}, autant que les 30 jours précédents',
     previousDay: 'Jour précédent',
     nextDay: 'Jour suivant',
-    quietTitle: 'Bon retour',
+    quietTitle: 'Vous revoilà',
     quietMessage: 'Un objectif aujourd’hui, et le graphique repart.',
   },
   achievements: 'Succès',

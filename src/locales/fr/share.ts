@@ -9,7 +9,7 @@ export const share: Translation<'fr'>['share'] = {
   failedTitle: 'Impossible de partager l’image',
   failedMessage: 'Touchez Partager pour réessayer.',
   day: {
-    empty: 'Une page nouvelle',
+    empty: 'Une nouvelle page',
     partial: 'Un pas après l’autre',
     complete: 'Une journée accomplie',
     points_one: 'point',

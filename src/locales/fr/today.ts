@@ -3,9 +3,9 @@ import type { Translation } from '../types';
 export const today: Translation<'fr'>['today'] = {
   greeting: {
     morning: 'Bonjour',
-    afternoon: 'Bon après-midi',
+    afternoon: 'Bonjour',
     evening: 'Bonsoir',
-    night: 'Bonne nuit',
+    night: 'Bonsoir',
   },
   pointsToday: 'aujourd’hui',
   pointsThatDay: 'ce jour-là',
@@ -15,7 +15,7 @@ export const today: Translation<'fr'>['today'] = {
   streak_other: 'jours de suite',
   shortPoints: '{{points, number}} pts',
   encouragement: {
-    start: 'Page blanche. Commencez par un.',
+    start: 'Nouvelle page. Un pas suffit.',
     remaining_one: 'Plus qu’un. Vous y êtes presque.',
     remaining_many: 'Encore {{count}}. Un pas à la fois.',
     remaining_other: 'Encore {{count}}. Un pas à la fois.',

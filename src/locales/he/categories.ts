@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 export const categories: Translation<'he'>['categories'] = {
   title: 'יעדים וקטגוריות',
   heading: 'קטגוריות',
-  reorderHint: 'לחיצה ארוכה וגרירה לשינוי הסדר. נגיעה לעריכה.',
+  reorderHint: 'לחיצה ארוכה וגרירה לשינוי הסדר. לחיצה לעריכה.',
   goalsHeading: 'יעדים',
   inactiveGoals: 'יעדים לא פעילים',
   new: 'קטגוריה חדשה',

@@ -47,7 +47,7 @@ export const diary: Translation<'he'>['diary'] = {
     resultCount_one: 'רשומה אחת',
     resultCount_two: 'שתי רשומות',
     resultCount_other: '{{count, number}} רשומות',
-    emptyTitle: 'עדיין אין רשומות',
+    emptyTitle: 'עדיין אין חשבונות נפש',
     emptyMessage: 'כמה מילים על היום, ואפשר יהיה למצוא אותן כאן.',
     write: 'כתיבת חשבון נפש',
     noMatchTitle: 'לא נמצא דבר',

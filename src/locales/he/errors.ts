@@ -2,8 +2,8 @@ import type { Translation } from '../types';
 
 export const errors: Translation<'he'>['errors'] = {
   outsideEditWindow: 'אפשר לתקן רק את 3 הימים האחרונים',
-  goalLimit: 'ביומן יש מקום לעד {{goalLimit}} יעדים. אפשר למחוק יעד כדי לפנות מקום.',
-  categoryLimit: 'ביומן יש מקום לעד {{categoryLimit}} קטגוריות. אפשר למחוק קטגוריה כדי לפנות מקום.',
+  goalLimit: 'ביומן יש מקום ל־{{goalLimit}} יעדים לכל היותר. אפשר למחוק יעד כדי לפנות מקום.',
+  categoryLimit: 'ביומן יש מקום ל־{{categoryLimit}} קטגוריות לכל היותר. אפשר למחוק קטגוריה כדי לפנות מקום.',
   categoryNotEmpty: 'קודם יש להעביר את היעדים לקטגוריה אחרת.',
   invalidValue: 'לא ניתן לשמור. כדאי לבדוק את מה שהוקלד.',
   notFound: 'הפריט הזה נמחק.',

@@ -20,7 +20,7 @@ export const goalEditor: Translation<'he'>['goalEditor'] = {
   statistics: 'נתוני היעד',
   save: 'שמירת היעד',
   savedForOtherDays: 'היעד נשמר ויופיע בימים שנבחרו.',
-  savedInactive: 'היעד נשמר וממתין ביעדים וקטגוריות.',
+  savedInactive: 'היעד נשמר וממתין ב״יעדים וקטגוריות״.',
   delete: 'מחיקת היעד',
   deleteTitle: 'למחוק את היעד?',
   deleteMessage: 'הנקודות מימים קודמים נשמרות, והיעד יסומן בהם כיעד שהוסר.',

@@ -73,7 +73,7 @@ export const progress: Translation<'he'>['progress'] = {
   },
   achievements: 'הישגים',
   unlockedCount: '{{unlockedCount}} מתוך {{totalCount}}',
-  unlockedOn: 'הושג ביום {{date}}',
+  unlockedOn: 'הושג בתאריך {{date}}',
   lockedAt: '{{value, number}} מתוך {{target, number}} עד כה',
   condition: {
     goals: 'להוסיף יעד ראשון.',
@@ -84,5 +84,5 @@ export const progress: Translation<'he'>['progress'] = {
     focusDays: 'להשלים יעד מהמיקוד החודשי ב־{{count}} ימים בחודש אחד.',
   },
   byCategory: 'נקודות לפי קטגוריה',
-  byCategoryHint: 'ב־30 הימים האחרונים. הקשה על קטגוריה מציגה את יעדיה.',
+  byCategoryHint: 'ב־30 הימים האחרונים. לחיצה על קטגוריה מציגה את יעדיה.',
 };

@@ -7,11 +7,11 @@ export const share: Translation<'he'>['share'] = {
   showTitles: 'הצגת היעדים שלי',
   showTitlesHint: 'מה שבוצע, לפי שם וקטגוריה',
   failedTitle: 'שיתוף התמונה לא הצליח',
-  failedMessage: 'אפשר לגעת ב״שיתוף״ ולנסות שוב.',
+  failedMessage: 'אפשר ללחוץ על ״שיתוף״ ולנסות שוב.',
   day: {
     empty: 'דף חדש',
     partial: 'צעד אחר צעד',
-    complete: 'יום שלם',
+    complete: 'יום מלא',
     points_one: 'נקודה',
     points_two: 'נקודות',
     points_other: 'נקודות',

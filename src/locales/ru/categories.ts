@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 export const categories: Translation<'ru'>['categories'] = {
   title: 'Цели и категории',
   heading: 'Категории',
-  reorderHint: 'Удерживайте и тяните, чтобы изменить порядок. Нажмите, чтобы изменить.',
+  reorderHint: 'Удерживайте и тяните, чтобы переставить. Нажмите, чтобы изменить.',
   goalsHeading: 'Цели',
   inactiveGoals: 'Неактивные цели',
   new: 'Новая категория',

@@ -34,7 +34,7 @@ export const diary: Translation<'ru'>['diary'] = {
   legend: {
     full: 'Всё выполнено',
     partial: 'Частично',
-    restDay: 'Шаббат или йом-тов',
+    restDay: 'Шаббат или Йом Тов',
     holiday: 'Праздник или пост',
   },
   day: {
@@ -44,12 +44,12 @@ export const diary: Translation<'ru'>['diary'] = {
   },
   search: {
     title: 'Размышления',
-    open: 'Поиск по записям',
-    resultCount_one: '{{count, number}} запись',
-    resultCount_few: '{{count, number}} записи',
-    resultCount_many: '{{count, number}} записей',
-    resultCount_other: '{{count, number}} записи',
-    emptyTitle: 'Записей пока нет',
+    open: 'Поиск размышлений',
+    resultCount_one: '{{count, number}} размышление',
+    resultCount_few: '{{count, number}} размышления',
+    resultCount_many: '{{count, number}} размышлений',
+    resultCount_other: '{{count, number}} размышления',
+    emptyTitle: 'Размышлений пока нет',
     emptyMessage: 'Напишите пару слов о своём дне, и они найдутся здесь.',
     write: 'Написать',
     noMatchTitle: 'Ничего не найдено',
@@ -73,7 +73,7 @@ export const diary: Translation<'ru'>['diary'] = {
       done: 'Выполнено',
       missed: 'Не выполнено',
       open: 'Ещё впереди',
-      unscheduled: 'Не по плану',
+      unscheduled: 'Нет в плане',
     },
     emptyTitle: 'Пока нечего считать',
     emptyMessage: 'Процент, серия и ритм недели появляются после первого дня цели.',
@@ -96,6 +96,6 @@ export const diary: Translation<'ru'>['diary'] = {
     fillIn_other: 'Заполнить {{count}} дня',
     keepStreak: 'Моя серия',
     streakMessage:
-      'Если включить, Шаббат или йом-тов без отметок не продлевает серию и не прерывает её. Это можно изменить в настройках.',
+      'Если включить, Шаббат или Йом Тов без отметок не продлевает серию и не прерывает её. Это можно изменить в настройках.',
   },
 };

@@ -11,7 +11,7 @@ export const help: Translation<'ru'>['help'] = {
   examplesHeading: 'Например',
   examples: {
     overview: 'С чего начать?',
-    restDayStreak: 'Прерывает ли шаббат серию?',
+    restDayStreak: 'Прерывает ли Шаббат серию?',
     privacy: 'Кто видит мой дневник?',
   },
   topics: {

@@ -5,7 +5,7 @@ export const library: Translation<'ru'>['library'] = {
   search: 'Поиск по названию',
   continueReading: 'Продолжить чтение',
   saved: 'Сохранено на телефоне',
-  shelf: 'Для самоанализа',
+  shelf: 'Для отчёта перед собой',
   browse: 'Каталог',
   offline: 'Нет сети – показаны сохранённые книги',
   sectionCount_one: '{{count, number}} раздел',
@@ -26,7 +26,7 @@ export const library: Translation<'ru'>['library'] = {
     message: 'Когда появится сеть, откройте книгу и выберите «Сохранить на телефон».',
   },
   noCategory: {
-    title: 'Этот раздел перемещён',
+    title: 'Эта категория перемещена',
     message: 'Вернитесь и найдите книгу по названию.',
   },
   error: {

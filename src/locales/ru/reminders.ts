@@ -9,7 +9,7 @@ export const reminders: Translation<'ru'>['reminders'] = {
   },
   notifications: {
     shacharit: 'Новый день. Время утренней молитвы.',
-    mincha: 'Минута тишины. Время дневной молитвы.',
+    mincha: 'Пауза среди дня. Время дневной молитвы.',
     maariv: 'День подходит к концу. Время вечерней молитвы.',
   },
   timeTitle: 'Напоминание: {{prayer}}',

@@ -16,7 +16,7 @@ export const today: Translation<'ru'>['today'] = {
   streak_other: 'дня подряд',
   shortPoints: '{{points, number}} б.',
   encouragement: {
-    start: 'Новая страница. Начните с одной.',
+    start: 'Чистый лист. Начните с малого.',
     remaining_one: 'Ещё {{count}}. Шаг за шагом.',
     remaining_few: 'Ещё {{count}}. Шаг за шагом.',
     remaining_many: 'Ещё {{count}}. Шаг за шагом.',
@@ -41,7 +41,7 @@ export const today: Translation<'ru'>['today'] = {
   },
   pastDay: {
     title: 'Вы исправляете прошедший день',
-    backToToday: 'Вернуться к сегодня',
+    backToToday: 'К сегодняшнему дню',
     next: 'Далее: {{day}}',
   },
   beforeGoals: {
