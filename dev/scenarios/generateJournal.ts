@@ -11,6 +11,8 @@ import { reconcileJournal } from '../../src/domain/reconcileJournal';
 import type { Achievement, DayEntry, Journal, MonthlyFocus } from '../../src/domain/schema';
 import { SAMPLE_DAY_NOTES, SAMPLE_FOCUS_NOTE } from './sampleText';
 
+const TICK_INTERVAL_MS = 1001;
+
 export interface HistoryOptions {
   goals: readonly (Omit<LibraryGoal, 'libraryKey'> & { libraryKey?: string })[];
   /** The number of days, ending today. */
@@ -37,10 +39,13 @@ function addGoals(initialJournal: Journal, goals: HistoryOptions['goals'], conte
 
 function generateEntries(journal: Journal, date: DateKey, isDone: (goalIndex: number) => boolean | null): DayEntry[] {
   const weekday = getWeekday(date);
-  const updatedAt = `${date}T19:00:00.000Z`;
+  const firstTickMs = Date.parse(`${date}T19:00:00Z`);
   return journal.goals.flatMap((goal, goalIndex) => {
     const done = isGoalScheduled(goal, date, weekday) ? isDone(goalIndex) : null;
-    return done === null ? [] : [{ goalId: goal.id, done, pointsAwarded: goal.points, updatedAt }];
+    if (done === null) return [];
+    // Real ticks have distinct times, so validation cannot share a result between them.
+    const updatedAt = new Date(firstTickMs + goalIndex * TICK_INTERVAL_MS).toISOString();
+    return [{ goalId: goal.id, done, pointsAwarded: goal.points, updatedAt }];
   });
 }
 

@@ -15,6 +15,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 export type DayPart = 'morning' | 'afternoon' | 'evening' | 'night';
 
 const MS_PER_DAY = 86_400_000;
+const SHORTEST_MONTH_DAY_COUNT = 28;
 const DATE_KEY_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 
 export function toDateKey(instant: Date): DateKey {
@@ -34,6 +35,10 @@ export function getMonthKey(date: DateKey): MonthKey {
   return date.slice(0, 7);
 }
 
+function getDayOfMonth(date: DateKey): number {
+  return Number(date.slice(8));
+}
+
 export function toDayNumber(date: DateKey): DayNumber {
   return Date.parse(date) / MS_PER_DAY;
 }
@@ -45,7 +50,7 @@ export function fromDayNumber(dayNumber: DayNumber): DateKey {
 /** Accepts the years 1900 to 2199, which bounds every loop over a range of stored dates. */
 export function isDateKey(text: string): boolean {
   // Parsing rolls an impossible day, such as 02-30, into the next month or rejects it, depending on the engine.
-  return DATE_KEY_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  return DATE_KEY_PATTERN.test(text) && new Date(text).getUTCDate() === getDayOfMonth(text);
 }
 
 export function addDays(date: DateKey, dayCount: number): DateKey {
@@ -56,10 +61,18 @@ export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+/** Formatting a `Date` is slow, so it is left to the days on which a month can end. */
+function getNextDate(date: DateKey): DateKey {
+  const day = getDayOfMonth(date);
+  if (day >= SHORTEST_MONTH_DAY_COUNT) return addDays(date, 1);
+  return date.slice(0, 8) + (day < 9 ? `0${day + 1}` : day + 1);
+}
+
 /** Returns the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: DateKey, endDate: DateKey): DateKey[] {
-  const firstDay = toDayNumber(startDate);
-  return Array.from({ length: toDayNumber(endDate) - firstDay + 1 }, (_, index) => fromDayNumber(firstDay + index));
+  const dates: DateKey[] = [];
+  for (let date = startDate; date <= endDate; date = getNextDate(date)) dates.push(date);
+  return dates;
 }
 
 export function getWeekday(date: DateKey): Weekday {

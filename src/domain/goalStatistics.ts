@@ -8,9 +8,9 @@ import {
   type DateKey,
   type Weekday,
 } from './dates';
-import { getDayEntries } from './entries';
+import { getDayEntries, isGoalDone } from './entries';
 import { isGoalScheduled } from './goalVisibility';
-import type { Goal, Journal } from './schema';
+import type { DayEntry, Goal, Journal } from './schema';
 import { calculateStreaks, createRestDayRule, type Streaks } from './streaks';
 
 export interface GoalCompletion {
@@ -38,13 +38,18 @@ export interface GoalStatistics extends GoalCompletion {
 
 const RECENT_WEEK_COUNT = 6;
 
-/** Returns one status a day, from `startDate` to `endDate`. */
+function getDayStatus(goal: Goal, date: DateKey, isDone: boolean): GoalDayStatus {
+  if (isDone) return 'done';
+  return isGoalScheduled(goal, date) ? 'missed' : 'unscheduled';
+}
+
+/** Returns one status a day. It scans the entries, because `isGoalDone` would index every goal on years of days. */
 function listStatuses(journal: Journal, goal: Goal, startDate: DateKey, endDate: DateKey): GoalDayStatus[] {
-  return listDates(startDate, endDate).map((date) => {
-    // `isGoalDone` would index the entries of every goal on every day of the range.
-    if (getDayEntries(journal, date).some((entry) => entry.goalId === goal.id && entry.done)) return 'done';
-    return isGoalScheduled(goal, date) ? 'missed' : 'unscheduled';
-  });
+  const { id } = goal;
+  const isDoneEntry = (entry: DayEntry): boolean => entry.goalId === id && entry.done;
+  return listDates(startDate, endDate).map((date) =>
+    getDayStatus(goal, date, getDayEntries(journal, date).some(isDoneEntry)),
+  );
 }
 
 function countCompletion(statuses: readonly GoalDayStatus[]): GoalCompletion {
@@ -58,7 +63,8 @@ function countCompletion(statuses: readonly GoalDayStatus[]): GoalCompletion {
 
 /** Counts the days from `startDate` to `endDate`, both included. A done day always counts as scheduled. */
 export function getGoalCompletion(journal: Journal, goal: Goal, startDate: DateKey, endDate: DateKey): GoalCompletion {
-  return countCompletion(listStatuses(journal, goal, startDate, endDate));
+  const dates = listDates(startDate, endDate);
+  return countCompletion(dates.map((date) => getDayStatus(goal, date, isGoalDone(journal, date, goal.id))));
 }
 
 export function getCompletionRate({ doneCount, scheduledCount }: GoalCompletion): number {

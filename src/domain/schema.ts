@@ -15,6 +15,7 @@ import {
   MIN_GOAL_POINTS,
 } from './limits';
 import { REGIONS } from './region';
+import { isWithinLength } from './text';
 
 export const PRAYERS = ['shacharit', 'mincha', 'maariv'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -68,11 +69,18 @@ export const dayEntrySchema = v.object({
   goalId: idSchema,
   done: v.boolean(),
   pointsAwarded: pointsSchema,
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  // No rule reads this field, and `timestampSchema` on every entry would double the launch time at ten years.
+  updatedAt: v.custom<string>(
+    (value) => typeof value === 'string' && !Number.isNaN(Date.parse(value)),
+    ({ received }) => `Expected a timestamp, received ${received}`,
+  ),
 });
 
 export const dayNoteSchema = v.object({
-  text: v.pipe(v.string(), v.maxCodePoints(MAX_DAY_NOTE_LENGTH)),
+  text: v.pipe(
+    v.string(),
+    v.check((text) => isWithinLength(text, MAX_DAY_NOTE_LENGTH), `Expected at most ${MAX_DAY_NOTE_LENGTH} code points`),
+  ),
   updatedAt: timestampSchema,
 });
 

@@ -8,10 +8,15 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** A text has no more code points than code units, so only a text with many code units is counted. */
+export function isWithinLength(text: string, maxCodePointCount: number): boolean {
+  return text.length <= maxCodePointCount || countCodePoints(text) <= maxCodePointCount;
+}
+
 export function validateRequiredText(text: string, maxLength: number): TextError | null {
-  const length = countCodePoints(text.trim());
-  if (length === 0) return 'empty';
-  return length > maxLength ? 'tooLong' : null;
+  const trimmedText = text.trim();
+  if (trimmedText === '') return 'empty';
+  return isWithinLength(trimmedText, maxLength) ? null : 'tooLong';
 }
 
 /** Returns the script of the first Latin, Hebrew or Cyrillic letter, or null when `text` has none. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { areRowsValid } from '../domain/areRowsValid';
 import type { DayTable, MonthPartition } from '../domain/dayTable';
 import {
   achievementSchema,
@@ -13,7 +14,6 @@ import {
   type DayEntry,
   type Journal,
 } from '../domain/schema';
-import { areRowsValid } from './areRowsValid';
 import type { Database, NamedValue } from './database';
 import { readJson } from './readJson';
 
@@ -25,8 +25,7 @@ export interface LoadedJournal {
   unreadableNames: string[];
 }
 
-// Parsing the 73,000 entries of ten years row by row takes most of the launch budget. A month repeats its goal ids
-// and point values, so it is checked by column instead.
+// Parsing the 73,000 entries of ten years row by row takes most of the launch budget.
 const entryPartitionSchema = v.pipe(
   v.record(dateKeySchema, v.custom<DayEntry[]>(Array.isArray)),
   v.check((partition) => areRowsValid(dayEntrySchema, Object.values(partition).flat())),

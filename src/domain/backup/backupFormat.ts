@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { areRowsValid } from '../areRowsValid';
 import { savedBookSchema, savedSectionSchema } from '../library/savedBookSchema';
 import {
   achievementSchema,
@@ -21,7 +22,15 @@ export const MAX_BACKUP_MEGABYTES = 64;
 /** Mail and messengers commonly refuse attachments above this size. */
 export const LARGE_BACKUP_MEGABYTES = 25;
 
-/** Fields that it does not name, such as those of the lock, are dropped. */
+const datedEntrySchema = v.object({ date: dateKeySchema, ...dayEntrySchema.entries });
+const validEntriesSchema = v.custom<v.InferOutput<typeof datedEntrySchema>[]>(Array.isArray);
+
+/** The slow parse row by row runs only for an invalid table, to name the invalid field. */
+const datedEntriesSchema = v.lazy((rows) =>
+  areRowsValid(datedEntrySchema, rows) ? validEntriesSchema : v.array(datedEntrySchema),
+);
+
+/** Fields that it does not name, such as those of the lock, are dropped. `restoreJournal` drops those of an entry. */
 export const backupSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: v.literal(BACKUP_VERSION),
@@ -29,7 +38,7 @@ export const backupSchema = v.object({
   data: v.object({
     categories: v.array(categorySchema),
     goals: v.array(goalSchema),
-    dayEntries: v.array(v.object({ date: dateKeySchema, ...dayEntrySchema.entries, updatedAt: timestampSchema })),
+    dayEntries: datedEntriesSchema,
     dayNotes: v.optional(v.array(v.object({ date: dateKeySchema, ...dayNoteSchema.entries })), () => []),
     achievements: v.array(achievementSchema),
     monthlyFocuses: v.array(monthlyFocusSchema),

@@ -16,6 +16,18 @@ function findDuplicate<Row>(
   return null;
 }
 
+/** A set of dates per goal avoids building a composite key for each entry of the largest table. */
+function findDuplicateEntry(entries: BackupData['dayEntries']): BackupProblem | null {
+  const datesByGoalId = new Map<string, Set<string>>();
+  for (const { goalId, date } of entries) {
+    const dates = datesByGoalId.get(goalId);
+    if (!dates) datesByGoalId.set(goalId, new Set([date]));
+    else if (dates.has(date)) return { cause: 'duplicate', detail: `data.dayEntries: ${date} ${goalId}` };
+    else dates.add(date);
+  }
+  return null;
+}
+
 function findMissingReference(
   field: string,
   references: readonly string[],
@@ -55,7 +67,7 @@ export function checkIntegrity(data: BackupData): BackupProblem | null {
     findExcess('goals', liveGoals.length, MAX_GOAL_COUNT) ??
     findDuplicate('categories', categories, (row) => row.id) ??
     findDuplicate('goals', goals, (row) => row.id) ??
-    findDuplicate('dayEntries', dayEntries, (row) => `${row.date} ${row.goalId}`) ??
+    findDuplicateEntry(dayEntries) ??
     findDuplicate('dayNotes', data.dayNotes, (row) => row.date) ??
     findDuplicate('achievements', data.achievements, (row) => row.key) ??
     findDuplicate('monthlyFocuses', monthlyFocuses, (row) => `${row.hebrewYear}-${row.hebrewMonth}`) ??

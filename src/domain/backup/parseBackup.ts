@@ -26,11 +26,11 @@ export function parseBackup(fileText: string): ParsedBackup {
   // trim also removes a byte order mark.
   const text = fileText.trim();
   if (text === '') return { problem: { cause: 'empty' } };
-  // A decoder turns bytes that are not UTF-8 into U+FFFD, and UTF-16 text into NUL characters.
-  if (text.includes('\uFFFD') || text.includes('\0')) return { problem: { cause: 'notUtf8' } };
-
+  // A decoder turns bytes that are not UTF-8 into U+FFFD.
+  if (text.includes('\uFFFD')) return { problem: { cause: 'notUtf8' } };
   const json = parseJson(text);
-  if (json === undefined) return { problem: { cause: 'notJson' } };
+  // UTF-16 text decodes with NUL characters, which are a syntax error in JSON.
+  if (json === undefined) return { problem: { cause: text.includes('\0') ? 'notUtf8' : 'notJson' } };
   if (!v.is(envelopeSchema, json)) return { problem: { cause: 'notBackup' } };
   if (typeof json.version === 'number' && json.version > BACKUP_VERSION) return { problem: { cause: 'newerVersion' } };
 

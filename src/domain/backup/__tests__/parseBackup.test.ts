@@ -31,6 +31,9 @@ describe('parseBackup', () => {
     ['data.goals.1.weekdays.0', ({ data }) => (data.goals[1].weekdays = [7])],
     ['data.goals.0.createdAt', ({ data }) => (data.goals[0].createdAt = '0001-01-01T00:00:00Z')],
     ['data.dayEntries.1.date', ({ data }) => (data.dayEntries[1].date = '2027-02-30')],
+    ['data.dayEntries.2.pointsAwarded', ({ data }) => (data.dayEntries[2].pointsAwarded = 101)],
+    ['data.dayEntries.3.updatedAt', ({ data }) => (data.dayEntries[3].updatedAt = 'yesterday')],
+    ['data.dayEntries.1', ({ data }) => (data.dayEntries[1] = null)],
     ['data.dayEntries.0.done', ({ data }) => (data.dayEntries[0].done = 'true')],
     [
       'data.monthlyFocuses.0.hebrewMonth',

@@ -80,6 +80,18 @@ describe('restoreBackup', () => {
     expect(JSON.stringify(await readAllValues(device.fakes.storage))).not.toContain('Modeh Ani');
   });
 
+  it('stores no unknown field of an entry', async () => {
+    const { device, stores } = await launchStores();
+
+    await importText(
+      device,
+      stores,
+      createBackupText(({ data }) => (data.dayEntries[0].unknownField = true)),
+    );
+
+    expect(JSON.stringify(await readAllValues(device.fakes.storage))).not.toContain('unknownField');
+  });
+
   it('keeps the settings that the file omits', async () => {
     const { device, stores, getJournal } = await launchStores();
     stores.settings.updateSettings({ appearance: 'dark' });

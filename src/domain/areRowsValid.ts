@@ -4,9 +4,12 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-/** Checks each distinct value of each field once. `rowSchema` must have no default, transformation or row-wide check. */
-export function areRowsValid(rowSchema: { entries: v.ObjectEntries }, rows: readonly unknown[]): boolean {
-  if (!rows.every(isObject)) return false;
+/**
+ * Checks each distinct value of each field once, which is several times faster than parsing rows that repeat their
+ * values. `rowSchema` must have no default, transformation or row-wide check.
+ */
+export function areRowsValid(rowSchema: { entries: v.ObjectEntries }, rows: unknown): boolean {
+  if (!Array.isArray(rows) || !rows.every(isObject)) return false;
   return Object.entries(rowSchema.entries).every(([fieldName, fieldSchema]) => {
     const distinctValues = new Set(rows.map((row) => row[fieldName]));
     return v.is(v.array(fieldSchema), [...distinctValues]);
