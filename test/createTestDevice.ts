@@ -6,7 +6,7 @@ import { seedScenario } from '../dev/scenarios/seedScenario';
 import { createStores } from '../src/stores/createStores';
 
 /** Monday, 3 Shevat 5787, in the process time zone. */
-export const DEFAULT_NOW = '2027-01-11T19:30:00';
+const DEFAULT_NOW = '2027-01-11T19:30:00';
 export const TODAY = '2027-01-11';
 
 /** A phone with fake services. Its storage outlives each launch, so a second `launch` is a restart. */

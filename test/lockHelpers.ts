@@ -1,3 +1,4 @@
+import { corruptValue } from './backupFiles';
 import { createTestDevice } from './createTestDevice';
 
 export const TEST_PIN = '1234';
@@ -31,7 +32,6 @@ export async function submitWrongPins(lock, attemptCount: number) {
   for (let attempt = 0; attempt < attemptCount; attempt++) await lock.checkPin(WRONG_PIN);
 }
 
-export async function corruptSettings({ services: { storage } }) {
-  const settingsKey = (await storage.getAllKeys()).find((key) => key.endsWith(':settings'));
-  await storage.setItem(settingsKey, '{"language":');
+export function corruptSettings(device) {
+  return corruptValue(device.services.storage, 'settings');
 }

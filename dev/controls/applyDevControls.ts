@@ -1,13 +1,9 @@
 import type { Biometrics } from '../../src/services/biometrics';
 import type { Services } from '../../src/services/services';
-import type { Unsubscribe } from '../../src/services/types';
+import { combineSubscriptions, type Unsubscribe } from '../../src/services/subscriptions';
 import { createFakeBiometrics } from '../fakes/fakeBiometrics';
 import { createSefariaHttp } from '../sefaria/createSefariaHttp';
 import type { DevControls, DevControlState } from './devControls';
-
-function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
 
 /** Returns `base` with the clock shift, faults and fakes that `controls` select. */
 export function applyDevControls(base: Services, controls: DevControls): Services {

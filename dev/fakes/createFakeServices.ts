@@ -1,6 +1,6 @@
 import type { Crypto } from '../../src/services/crypto';
 import type { Services } from '../../src/services/services';
-import type { Unsubscribe } from '../../src/services/types';
+import type { Unsubscribe } from '../../src/services/subscriptions';
 import type { DevControls } from '../controls/devControls';
 import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';

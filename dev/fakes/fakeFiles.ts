@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../../src/domain/bytes';
 import type { Files, PickedFile } from '../../src/services/files';
 
 export interface FakeFiles extends Files {
@@ -9,7 +10,7 @@ export interface FakeFiles extends Files {
 }
 
 export function createPickedFile(text: string, name = 'backup.json'): PickedFile {
-  return { name, sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
+  return { name, sizeBytes: countUtf8Bytes(text), readText: async () => text };
 }
 
 export function createFakeFiles(): FakeFiles {

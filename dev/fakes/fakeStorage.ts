@@ -1,7 +1,8 @@
+import { BYTES_PER_MEGABYTE, countUtf8Bytes } from '../../src/domain/bytes';
 import type { KeyValueStorage } from '../../src/services/keyValueStorage';
 import type { SecureStorage } from '../../src/services/secureStorage';
 
-const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const ANDROID_MAX_VALUE_BYTES = 2 * BYTES_PER_MEGABYTE;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -20,7 +21,7 @@ export function enforceAndroidValueLimit(storage: KeyValueStorage): KeyValueStor
     ...storage,
     setItem: async (key, value) => {
       const mayExceedLimit = value.length * MAX_UTF8_BYTES_PER_CODE_UNIT > ANDROID_MAX_VALUE_BYTES;
-      if (mayExceedLimit && new TextEncoder().encode(value).length > ANDROID_MAX_VALUE_BYTES) {
+      if (mayExceedLimit && countUtf8Bytes(value) > ANDROID_MAX_VALUE_BYTES) {
         throw new Error(`value of ${key} must be at most ${ANDROID_MAX_VALUE_BYTES} bytes`);
       }
       await storage.setItem(key, value);

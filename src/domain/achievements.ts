@@ -12,7 +12,7 @@ export interface AchievementStatus {
   definition: AchievementDefinition;
   /** Null while the achievement is locked. */
   unlockedDate: DateKey | null;
-  /** The way to the target, in [0, `definition.target`]. */
+  /** The progress toward the target, in [0, `definition.target`]. */
   value: number;
 }
 

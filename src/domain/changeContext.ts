@@ -1,4 +1,4 @@
-/** What a rule needs from the outside to stay pure. */
+/** The time and the id generator, which are passed in so that rules stay pure. */
 export interface ChangeContext {
   now: Date;
   createId(): string;

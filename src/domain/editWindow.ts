@@ -1,7 +1,7 @@
 import { addDays, listDates, type DateKey } from './dates';
 import { RuleError } from './RuleError';
 
-export const BACK_EDIT_DAY_COUNT = 3;
+const BACK_EDIT_DAY_COUNT = 3;
 
 export function getFirstEditableDate(today: DateKey): DateKey {
   return addDays(today, -BACK_EDIT_DAY_COUNT);

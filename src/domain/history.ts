@@ -35,7 +35,7 @@ export interface MonthRange {
   lastMonth: HebrewMonth;
 }
 
-export function getHistoryDay(journal: Journal, date: DateKey): HistoryDay {
+function getHistoryDay(journal: Journal, date: DateKey): HistoryDay {
   const { region } = journal.settings;
   return {
     ...getDayProgress(journal, date),

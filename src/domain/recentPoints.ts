@@ -4,7 +4,7 @@ import { getAwardedPoints } from './entries';
 import { getDayPoints } from './points';
 import type { Category, Goal, Journal } from './schema';
 
-export const RECENT_DAY_COUNT = 30;
+const RECENT_DAY_COUNT = 30;
 
 export interface DayPoints {
   date: DateKey;

@@ -16,7 +16,7 @@ export interface SharedDay {
   streak: number;
   /** The first done goals in the user's order. Empty unless the user includes titles. */
   sections: CategorySection[];
-  /** The done goals that `sections` has no room for. */
+  /** The done goals beyond `MAX_SHARED_GOAL_COUNT`. */
   omittedGoalCount: number;
 }
 

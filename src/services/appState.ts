@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './types';
+import type { Unsubscribe } from './subscriptions';
 
 /** `inactive` occurs only on iOS: under a system prompt and in the app switcher. */
 export type AppStatus = 'active' | 'inactive' | 'background';

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { readJson } from './readJson';
 import { createTaskQueue } from './taskQueue';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 export const MANIFEST_KEY = 'pinkas:manifest';
 
 const DATA_KEY_PREFIX = 'pinkas:data:';

@@ -1,5 +1,5 @@
 import type { Services } from '../services/services';
-import type { Unsubscribe } from '../services/types';
+import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';
 import { createDatabase } from '../storage/database';
 import { createExportStore, type ExportStore } from './backup/exportStore';
 import { createImportStore, type ImportStore } from './backup/importStore';
@@ -52,11 +52,11 @@ export function createStores(services: Services): Stores {
   }
 
   function start(): Unsubscribe {
-    const subscriptions = [time.start(), lock.start(), reminders.start(), library.start()];
+    const unsubscribe = combineSubscriptions(time.start(), lock.start(), reminders.start(), library.start());
     void journal.load();
     // A file that could not be removed stays in the app's private cache until the next launch.
     services.files.clearCache().catch(() => undefined);
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return unsubscribe;
   }
 
   return {

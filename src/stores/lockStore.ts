@@ -9,13 +9,13 @@ import {
 import { pinSchema, type LockRecord } from '../domain/lock/lockRecord';
 import { parseValue } from '../domain/parseValue';
 import type { AuthenticationPrompt } from '../services/biometrics';
-import type { Unsubscribe } from '../services/types';
+import type { Unsubscribe } from '../services/subscriptions';
 import { createLockStorage } from '../storage/lockStorage';
 import { createTaskQueue } from '../storage/taskQueue';
-import type { JournalStore } from './journalStore';
 import { canUnlockAsDeviceOwner, LOCK_OFF_STATE, type LockState } from './lock/lockState';
 import { watchBackground } from './lock/watchBackground';
 import type { StoreDependencies } from './storeDependencies';
+import { waitForState } from './waitForState';
 
 export type PinCheckResult = 'correct' | 'wrong' | 'lockedOut';
 
@@ -37,16 +37,6 @@ export interface LockStore extends StoreApi<LockState> {
   setBiometricEnabled(biometricEnabled: boolean): Promise<void>;
   /** Removes the PIN and every other lock value, and unlocks. */
   erase(): Promise<void>;
-}
-
-function waitForJournal(journal: JournalStore): Promise<void> {
-  return new Promise((resolve) => {
-    if (journal.getState().status !== 'loading') return resolve();
-    const unsubscribe = journal.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 function ignoreError(): void {}
@@ -85,7 +75,7 @@ export function createLockStore({ services, journal }: StoreDependencies): LockS
     const [marker, record] = await Promise.all([
       lockStorage.readMarker(),
       lockStorage.readRecord(),
-      waitForJournal(journal),
+      waitForState(journal, ({ status }) => status !== 'loading'),
     ]);
     const isJournalReadable = journal.getState().status === 'ready';
     const status = chooseLaunchStatus({ marker: marker.status, record: record.status, isJournalReadable });

@@ -5,7 +5,7 @@ import type { TimeOfDay } from '../domain/reminders/timeOfDay';
 import type { Prayer, ReminderSetting } from '../domain/schema';
 import { getI18n } from '../locales/i18n';
 import type { ScheduleOptions } from '../services/notifier';
-import type { Unsubscribe } from '../services/types';
+import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';
 import { createTaskQueue } from '../storage/taskQueue';
 import type { JournalState } from './journalStore';
 import type { StoreDependencies } from './storeDependencies';
@@ -129,11 +129,10 @@ export function createReminderStore({ services, journal }: StoreDependencies): R
   }
 
   function start(): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions(
       journal.subscribe((state, previous) => haveScheduleInputsChanged(state, previous) && reconcileInBackground()),
       appState.subscribe((status) => status === 'active' && reconcileInBackground()),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    );
   }
 
   return {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getDayPart, toDateKey, type DateKey, type DayPart } from '../domain/dates';
 import type { Services } from '../services/services';
-import type { Unsubscribe } from '../services/types';
+import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';
 
 export interface TimeState {
   today: DateKey;
@@ -23,8 +23,7 @@ export function createTimeStore({ clock, appState }: Services): TimeStore {
 
   function start(): Unsubscribe {
     // Timers do not run in the background, so a resume also refreshes the time.
-    const subscriptions = [clock.subscribe(refreshTime), appState.subscribe(refreshTime)];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return combineSubscriptions(clock.subscribe(refreshTime), appState.subscribe(refreshTime));
   }
 
   return { ...store, start };

@@ -8,7 +8,7 @@ import { reconcileJournal } from '../reconcileJournal';
 const TODAY = '2027-01-11';
 const context = createContext(TODAY);
 
-const reconcile = (journal) => reconcileJournal(journal, context);
+const reconcileToday = (journal) => reconcileJournal(journal, context);
 const listKeys = (journal) => journal.achievements.map(({ key }) => key);
 const findRow = (journal, key) => journal.achievements.find((row) => row.key === key);
 const findStatus = (journal, key) =>
@@ -25,69 +25,71 @@ function createFocusJournal(doneCount) {
 
 describe('unlockAchievements', () => {
   it('unlocks nothing in an empty journal', () => {
-    expect(listKeys(reconcile(createEmptyJournal()))).toEqual([]);
+    expect(listKeys(reconcileToday(createEmptyJournal()))).toEqual([]);
   });
 
   it('unlocks the first goal when it is added', () => {
-    expect(reconcile(withGoal(createEmptyJournal())).achievements).toEqual([
+    expect(reconcileToday(withGoal(createEmptyJournal())).achievements).toEqual([
       { key: 'first-goal', unlockedAt: expect.stringMatching(/^2027-01-11T12:00:00/), celebrated: false },
     ]);
   });
 
   it.each([3, 7, 30, 100])('unlocks a streak of %i days on its last day', (dayCount) => {
-    expect(listKeys(reconcile(createStreakJournal(dayCount - 1)))).not.toContain(`streak-${dayCount}`);
-    expect(listKeys(reconcile(createStreakJournal(dayCount)))).toContain(`streak-${dayCount}`);
+    expect(listKeys(reconcileToday(createStreakJournal(dayCount - 1)))).not.toContain(`streak-${dayCount}`);
+    expect(listKeys(reconcileToday(createStreakJournal(dayCount)))).toContain(`streak-${dayCount}`);
   });
 
   it.each([1000, 10_000])('unlocks %i points at exactly that total', (total) => {
-    expect(listKeys(reconcile(createStreakJournal(total / 100 - 1, { points: 100 })))).not.toContain(`points-${total}`);
-    expect(listKeys(reconcile(createStreakJournal(total / 100, { points: 100 })))).toContain(`points-${total}`);
+    expect(listKeys(reconcileToday(createStreakJournal(total / 100 - 1, { points: 100 })))).not.toContain(
+      `points-${total}`,
+    );
+    expect(listKeys(reconcileToday(createStreakJournal(total / 100, { points: 100 })))).toContain(`points-${total}`);
   });
 
   it('unlocks the focus at 20 done days of one month', () => {
-    expect(listKeys(reconcile(createFocusJournal(19)))).not.toContain('first-focus');
-    expect(listKeys(reconcile(createFocusJournal(20)))).toContain('first-focus');
+    expect(listKeys(reconcileToday(createFocusJournal(19)))).not.toContain('first-focus');
+    expect(listKeys(reconcileToday(createFocusJournal(20)))).toContain('first-focus');
   });
 
   it('unlocks a streak when a back-edit closes its gap', () => {
-    const journal = reconcile(withTicks(withGoal(createEmptyJournal()), ['2027-01-09', TODAY]));
-    expect(listKeys(reconcile(toggleGoal(journal, '2027-01-10', 'goal', context)))).toContain('streak-3');
+    const journal = reconcileToday(withTicks(withGoal(createEmptyJournal()), ['2027-01-09', TODAY]));
+    expect(listKeys(reconcileToday(toggleGoal(journal, '2027-01-10', 'goal', context)))).toContain('streak-3');
   });
 
   it('skips an empty Shabbat when the setting is on', () => {
     const journal = withGoal(createEmptyJournal({ skipRestDaysInStreak: true }));
-    expect(listKeys(reconcile(withTicks(journal, ['2027-01-08', '2027-01-10', TODAY])))).toContain('streak-3');
+    expect(listKeys(reconcileToday(withTicks(journal, ['2027-01-08', '2027-01-10', TODAY])))).toContain('streak-3');
   });
 
   it('keeps an achievement when the tick that earned it is undone', () => {
-    const journal = reconcile(createStreakJournal(3));
-    expect(reconcile(toggleGoal(journal, TODAY, 'goal', context)).achievements).toBe(journal.achievements);
+    const journal = reconcileToday(createStreakJournal(3));
+    expect(reconcileToday(toggleGoal(journal, TODAY, 'goal', context)).achievements).toBe(journal.achievements);
   });
 
   it('replaces an imported row that is locked', () => {
     const achievements = [{ key: 'first-goal', unlockedAt: null, celebrated: true }];
-    expect(reconcile({ ...withGoal(createEmptyJournal()), achievements }).achievements).toEqual([
+    expect(reconcileToday({ ...withGoal(createEmptyJournal()), achievements }).achievements).toEqual([
       { key: 'first-goal', unlockedAt: expect.any(String), celebrated: false },
     ]);
   });
 
   it('keeps a row with an unknown key', () => {
     const unknownRow = { key: 'streak-365', unlockedAt: '2026-01-01T12:00:00Z', celebrated: false };
-    const journal = reconcile({ ...withGoal(createEmptyJournal()), achievements: [unknownRow] });
+    const journal = reconcileToday({ ...withGoal(createEmptyJournal()), achievements: [unknownRow] });
     expect(findRow(journal, 'streak-365')).toBe(unknownRow);
   });
 });
 
 describe('reconcileJournal', () => {
   it('returns the same journal when a change has no consequences', () => {
-    const journal = reconcile(createFocusJournal(5));
-    expect(reconcile(journal)).toBe(journal);
+    const journal = reconcileToday(createFocusJournal(5));
+    expect(reconcileToday(journal)).toBe(journal);
   });
 });
 
 describe('listUncelebrated', () => {
   it('omits the achievements that are marked as celebrated', () => {
-    const journal = reconcile(createStreakJournal(3));
+    const journal = reconcileToday(createStreakJournal(3));
     const [firstGoal, streak] = listUncelebrated(journal.achievements);
     expect(listUncelebrated(markCelebrated(journal, [firstGoal]).achievements)).toEqual([streak]);
   });
@@ -101,15 +103,15 @@ describe('listUncelebrated', () => {
 
 describe('listAchievementStatuses', () => {
   it('gives an unlocked achievement its date', () => {
-    expect(findStatus(reconcile(createStreakJournal(3)), 'streak-3').unlockedDate).toBe(TODAY);
+    expect(findStatus(reconcileToday(createStreakJournal(3)), 'streak-3').unlockedDate).toBe(TODAY);
   });
 
   it('measures a locked streak from the current streak, not the best', () => {
     const journal = withTicks(createStreakJournal(5, { endDate: '2027-01-01' }), [TODAY]);
-    expect(findStatus(reconcile(journal), 'streak-7')).toMatchObject({ unlockedDate: null, value: 1 });
+    expect(findStatus(reconcileToday(journal), 'streak-7')).toMatchObject({ unlockedDate: null, value: 1 });
   });
 
   it('measures a locked focus from the current month only', () => {
-    expect(findStatus(reconcile(createFocusJournal(19)), 'first-focus').value).toBe(0);
+    expect(findStatus(reconcileToday(createFocusJournal(19)), 'first-focus').value).toBe(0);
   });
 });

@@ -40,7 +40,7 @@ describe('createSharedDay', () => {
     expect(listTitles(createSharedDay(withDoneGoal(journal, 'first'), DATE, true))).toEqual(['first', 'second']);
   });
 
-  it('counts the goals that it has no room to list', () => {
+  it('counts the goals beyond MAX_SHARED_GOAL_COUNT', () => {
     const ids = Array.from({ length: MAX_GOAL_COUNT }, (_, index) => `goal-${index}`);
     const journal = ids.reduce((currentJournal, id) => withDoneGoal(currentJournal, id), createEmptyJournal());
 

@@ -17,7 +17,6 @@ import {
 export const BACKUP_FORMAT = 'journal-backup';
 export const BACKUP_VERSION = 1;
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_BACKUP_MEGABYTES = 64;
 /** Mail and messengers commonly refuse attachments above this size. */
 export const LARGE_BACKUP_MEGABYTES = 25;

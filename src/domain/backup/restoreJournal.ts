@@ -1,6 +1,6 @@
 import { getTimestampDate, type DateKey } from '../dates';
 import { createDayTable } from '../dayTable';
-import { DEFAULT_REMINDER_SETTINGS } from '../initialJournal';
+import { listReminders } from '../reminders/reminderSettings';
 import type { DayEntry, Journal, Settings } from '../schema';
 import type { Backup, BackupData } from './backupFormat';
 
@@ -16,6 +16,7 @@ function groupEntriesByDate(rows: BackupData['dayEntries']): Map<DateKey, DayEnt
 
 /** Returns the journal that `backup` holds. A setting that the file omits keeps its value in `currentSettings`. */
 export function restoreJournal({ data, exportedAt }: Backup, currentSettings: Settings): Journal {
+  const reminderSettings = data.reminderSettings.map((reminder) => ({ ...reminder, notificationId: null }));
   return {
     categories: data.categories,
     goals: data.goals,
@@ -23,10 +24,7 @@ export function restoreJournal({ data, exportedAt }: Backup, currentSettings: Se
     dayNotes: createDayTable(data.dayNotes.map(({ date, ...note }) => [date, note] as const)),
     monthlyFocuses: data.monthlyFocuses,
     achievements: data.achievements,
-    reminderSettings: DEFAULT_REMINDER_SETTINGS.map((defaultSetting) => ({
-      ...defaultSetting,
-      ...data.reminderSettings.find(({ prayer }) => prayer === defaultSetting.prayer),
-    })),
+    reminderSettings: listReminders({ reminderSettings }),
     // The file itself is the latest export of this journal.
     settings: { ...currentSettings, ...data.settings, lastExportDate: getTimestampDate(exportedAt) },
   };

@@ -1,10 +1,10 @@
 import { addDays, getTimestampDate, type DateKey } from '../dates';
 import { isGoalDone } from '../entries';
-import { getGoalCompletion, type GoalCompletion } from '../goalStatistics';
+import { getCompletionRate, getGoalCompletion, type GoalCompletion } from '../goalStatistics';
 import { getFirstDateOfMonth, getLastDateOfMonth, type HebrewMonth } from '../hebrewCalendar';
 import type { Goal, Journal } from '../schema';
 
-/** One day says nothing about a habit. */
+/** A completion rate over one scheduled day is not significant. */
 const MIN_SCHEDULED_COUNT = 2;
 
 export interface GoalResult extends GoalCompletion {
@@ -25,10 +25,6 @@ export function getMonthResult(journal: Journal, goal: Goal, month: HebrewMonth,
   return { goal, ...getGoalCompletion(journal, goal, getFirstDateOfMonth(month), endDate) };
 }
 
-function getDoneRatio({ doneCount, scheduledCount }: GoalCompletion): number {
-  return doneCount / scheduledCount;
-}
-
 /** Compares the goals of every category. Returns null until one of them has enough days and was done. */
 export function reviewMonth(journal: Journal, month: HebrewMonth, today: DateKey): MonthReview | null {
   const lastDate = getLastDateOfMonth(month);
@@ -36,9 +32,11 @@ export function reviewMonth(journal: Journal, month: HebrewMonth, today: DateKey
     .filter(({ deletedAt }) => deletedAt === null || getTimestampDate(deletedAt) > lastDate)
     .map((goal) => getMonthResult(journal, goal, month, today))
     .filter(({ scheduledCount }) => scheduledCount >= MIN_SCHEDULED_COUNT)
-    .sort((first, second) => getDoneRatio(second) - getDoneRatio(first) || second.doneCount - first.doneCount);
+    .sort(
+      (first, second) => getCompletionRate(second) - getCompletionRate(first) || second.doneCount - first.doneCount,
+    );
   const steadiest = results[0];
   const leastSteady = results.at(-1);
   if (!steadiest || !leastSteady || steadiest.doneCount === 0) return null;
-  return { steadiest, needsCare: getDoneRatio(leastSteady) < getDoneRatio(steadiest) ? leastSteady : null };
+  return { steadiest, needsCare: getCompletionRate(leastSteady) < getCompletionRate(steadiest) ? leastSteady : null };
 }

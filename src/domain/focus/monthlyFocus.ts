@@ -24,7 +24,7 @@ export interface FocusProgress {
   missingCount: number;
   /** Whether enough days can still be ticked or corrected to reach the target. */
   isReachable: boolean;
-  /** The way to the target, in [0, 1]. */
+  /** The progress toward the target, in [0, 1]. */
   ratio: number;
 }
 

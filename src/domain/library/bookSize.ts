@@ -1,9 +1,9 @@
+import { BYTES_PER_MEGABYTE, countUtf8Bytes } from '../bytes';
 import type { CountedSection } from './outline';
 import type { SavedSection } from './savedBookSchema';
 
-export const BYTES_PER_MB = 1024 * 1024;
-export const LARGE_BOOK_BYTES = 20 * BYTES_PER_MB;
-export const MAX_BOOK_BYTES = 200 * BYTES_PER_MB;
+export const LARGE_BOOK_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_BOOK_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_BATCH_SECTION_COUNT = 30;
 /** The highest average that was measured for a book. It is assumed until some text has been seen. */
 export const MAX_BYTES_PER_SEGMENT = 22_000;
@@ -12,11 +12,7 @@ const SAMPLE_SECTION_COUNT = 5;
 const TARGET_BATCH_BYTES = 400_000;
 
 export function countTextBytes(sections: readonly SavedSection[]): number {
-  const encoder = new TextEncoder();
-  return sections.reduce(
-    (sum, { heText, enText }) => sum + encoder.encode(heText.join('') + enText.join('')).length,
-    0,
-  );
+  return sections.reduce((sum, { heText, enText }) => sum + countUtf8Bytes(heText.join('') + enText.join('')), 0);
 }
 
 export function countSegments(sections: readonly CountedSection[]): number {
@@ -46,5 +42,5 @@ export function chooseBatch(sections: readonly CountedSection[], bytesPerSegment
 
 /** Rounds to one decimal, and never to zero. */
 export function toMegabytes(sizeBytes: number): number {
-  return Math.max(Math.round((sizeBytes / BYTES_PER_MB) * 10) / 10, 0.1);
+  return Math.max(Math.round((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10, 0.1);
 }

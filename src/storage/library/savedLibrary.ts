@@ -1,13 +1,9 @@
 // The saved books as the rows of a backup.
+import type { BackupBooks } from '../../domain/backup/backupFormat';
 import type { SavedBook, SavedSection } from '../../domain/library/savedBookSchema';
 import type { Database, NamedValue } from '../database';
 import { getValueName, listTitles, readPage, readRecord, readRecords, type BookRecord } from './bookValues';
 import { MAX_PIECE_LENGTH, serializeSplitValue } from './splitValue';
-
-export interface SavedLibrary {
-  savedBooks: SavedBook[];
-  savedSections: SavedSection[];
-}
 
 export async function readSavedBooks(database: Database): Promise<SavedBook[]> {
   return (await readRecords(database, 'saved')).map((record) => record.book);
@@ -24,7 +20,7 @@ async function readSections(database: Database, record: BookRecord): Promise<Sav
 }
 
 /** Reads every whole book, with its sections in order. A book with an unreadable value is only named. */
-export async function readSavedLibrary(database: Database): Promise<SavedLibrary & { unreadableTitles: string[] }> {
+export async function readSavedLibrary(database: Database): Promise<BackupBooks & { unreadableTitles: string[] }> {
   const savedBooks: SavedBook[] = [];
   const sectionsOfBooks: SavedSection[][] = [];
   const unreadableTitles: string[] = [];
@@ -75,7 +71,7 @@ function serializeBook(book: SavedBook, sections: readonly SavedSection[]): Name
  * Returns the database values of `library`, each at most 500 KB. A book without sections and a section without a book
  * are left out. Of rows with the same title or ref, the last one counts.
  */
-export function serializeSavedLibrary({ savedBooks, savedSections }: SavedLibrary): NamedValue[] {
+export function serializeSavedLibrary({ savedBooks, savedSections }: BackupBooks): NamedValue[] {
   const booksByTitle = new Map(
     savedBooks.map((book) => [book.title, { book, sections: new Map<string, SavedSection>() }]),
   );

@@ -1,12 +1,8 @@
+import { readAllValues } from '../../../test/backupFiles';
 import { createTestDevice, launchStores, saveGoal, TODAY } from '../../../test/createTestDevice';
 import { getDayPoints } from '../../domain/points';
 import { MANIFEST_KEY } from '../../storage/database';
 import { createStores } from '../createStores';
-
-async function readStorage({ fakes: { storage } }) {
-  const keys = await storage.getAllKeys();
-  return Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])));
-}
 
 /** Launches on the sample journal after replacing the stored value whose key ends with `name`. */
 async function launchWithValue(name, text) {
@@ -14,7 +10,7 @@ async function launchWithValue(name, text) {
   await device.seed('sample');
   const key = (await device.fakes.storage.getAllKeys()).find((candidate) => candidate.endsWith(name));
   await device.fakes.storage.setItem(key, text);
-  const storageBefore = await readStorage(device);
+  const storageBefore = await readAllValues(device.fakes.storage);
   const stores = await device.launch();
   return { device, stores, key, storageBefore, getState: stores.journal.getState };
 }
@@ -28,14 +24,14 @@ describe('load', () => {
   it('leaves the journal intact when the user acts during a slow first read', async () => {
     const device = createTestDevice();
     await device.seed('sample');
-    const storageBefore = await readStorage(device);
+    const storageBefore = await readAllValues(device.fakes.storage);
     const stores = createStores(device.services);
 
     const loading = stores.journal.load();
     expect(() => saveGoal(stores)).toThrow('journal status must be "ready"');
     await Promise.all([stores.journal.save(), loading]);
 
-    expect(await readStorage(device)).toEqual(storageBefore);
+    expect(await readAllValues(device.fakes.storage)).toEqual(storageBefore);
     expect(stores.journal.getState().journal.goals).toHaveLength(7);
   });
 
@@ -62,7 +58,7 @@ describe('load', () => {
     await stores.journal.save();
 
     expect(getState().status).toBe(expectedStatus);
-    expect(await readStorage(device)).toEqual(storageBefore);
+    expect(await readAllValues(device.fakes.storage)).toEqual(storageBefore);
   });
 
   it('reads the journal for export when the manifest is corrupt', async () => {

@@ -1,12 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  BYTES_PER_MEGABYTE,
-  LARGE_BACKUP_MEGABYTES,
-  MAX_BACKUP_MEGABYTES,
-  type BackupBooks,
-} from '../../domain/backup/backupFormat';
+import { LARGE_BACKUP_MEGABYTES, MAX_BACKUP_MEGABYTES, type BackupBooks } from '../../domain/backup/backupFormat';
 import { createBackup, NO_BOOKS, serializeBackup } from '../../domain/backup/createBackup';
 import { repairReferences } from '../../domain/backup/repairReferences';
+import { BYTES_PER_MEGABYTE, countUtf8Bytes } from '../../domain/bytes';
 import { toDateKey, type DateKey } from '../../domain/dates';
 import { getI18n } from '../../locales/i18n';
 import { readSavedBooks, readSavedLibrary } from '../../storage/library/savedLibrary';
@@ -69,7 +65,7 @@ export function createExportStore({ services, database, journal }: StoreDependen
       backup,
       unreadableNames.length > 0 ? await readUnreadableValues(unreadableNames) : undefined,
     );
-    return { text, megabytes: new TextEncoder().encode(text).length / BYTES_PER_MEGABYTE, unreadableBookTitles };
+    return { text, megabytes: countUtf8Bytes(text) / BYTES_PER_MEGABYTE, unreadableBookTitles };
   }
 
   async function chooseFile(askAboutBooks: Parameters<ExportStore['exportBackup']>[0]): Promise<BackupFile | null> {

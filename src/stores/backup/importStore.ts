@@ -1,13 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_BACKUP_MEGABYTES,
-  type BackupBooks,
-  type BackupProblem,
-} from '../../domain/backup/backupFormat';
+import { MAX_BACKUP_MEGABYTES, type BackupBooks, type BackupProblem } from '../../domain/backup/backupFormat';
 import { parseBackup, type ParsedBackup } from '../../domain/backup/parseBackup';
 import { restoreJournal } from '../../domain/backup/restoreJournal';
 import { summarizeJournal, type JournalSummary } from '../../domain/backup/summarizeJournal';
+import { BYTES_PER_MEGABYTE } from '../../domain/bytes';
 import { getTimestampDate, type DateKey } from '../../domain/dates';
 import type { Journal } from '../../domain/schema';
 import type { Files } from '../../services/files';

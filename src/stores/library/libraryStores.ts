@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSefariaClient } from '../../services/sefaria/sefariaClient';
-import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions, type Unsubscribe } from '../../services/subscriptions';
 import { bindDatabase } from '../../storage/library/bindDatabase';
 import { createTaskQueue } from '../../storage/taskQueue';
-import type { JournalStore } from '../journalStore';
 import type { StoreDependencies } from '../storeDependencies';
+import { waitForState } from '../waitForState';
 import { createLibrarySession, type LibrarySession } from './librarySession';
 
 export interface LibraryState {
@@ -16,17 +16,6 @@ export interface LibraryStores extends StoreApi<LibraryState> {
   start(): Unsubscribe;
   /** Stops every download and write, runs `replaceData`, and then reloads from the database, also on failure. */
   suspendDuring(replaceData: () => Promise<void>): Promise<void>;
-}
-
-function waitUntilJournalReady(journal: JournalStore): Promise<void> {
-  if (journal.getState().status === 'ready') return Promise.resolve();
-  return new Promise((resolve) => {
-    const unsubscribe = journal.subscribe(({ status }) => {
-      if (status !== 'ready') return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 export function createLibraryStores({ services, database, journal }: StoreDependencies): LibraryStores {
@@ -42,7 +31,7 @@ export function createLibraryStores({ services, database, journal }: StoreDepend
       clock: services.clock,
       database: bindDatabase(database, signal),
       signal,
-      databaseReady: waitUntilJournalReady(journal),
+      databaseReady: waitForState(journal, ({ status }) => status === 'ready'),
     });
   }
 
@@ -60,15 +49,12 @@ export function createLibraryStores({ services, database, journal }: StoreDepend
   function start(): Unsubscribe {
     if (sessionController.signal.aborted) store.setState({ session: openSession() });
     checkConnectivity();
-    const subscriptions = [
+    return combineSubscriptions(
       services.connectivity.subscribe(setIsOnline),
       // A suspended app misses connectivity events.
       services.appState.subscribe((status) => status === 'active' && checkConnectivity()),
-    ];
-    return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      sessionController.abort();
-    };
+      () => sessionController.abort(),
+    );
   }
 
   function suspendDuring(replaceData: () => Promise<void>): Promise<void> {

@@ -4,7 +4,7 @@ const MAX_RETRY_COUNT = 5;
 const MAX_RETRY_DELAY_MS = 120_000;
 
 /** Resolves after `durationMs`, or as soon as `signal` aborts. */
-function waitFor(durationMs: number, signal: AbortSignal): Promise<void> {
+function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(finishWaiting, durationMs);
     signal.addEventListener('abort', finishWaiting);
@@ -29,7 +29,7 @@ export async function retryWhenRateLimited<Result>(
       const canRetry =
         error instanceof SefariaError && error.kind === 'rateLimited' && error.retryAfterMs <= MAX_RETRY_DELAY_MS;
       if (!canRetry || retryCount === MAX_RETRY_COUNT || signal.aborted) throw error;
-      await waitFor(error.retryAfterMs, signal);
+      await waitForDuration(error.retryAfterMs, signal);
     }
   }
 }

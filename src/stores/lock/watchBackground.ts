@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { hasBackgroundTimedOut, type ClockReading } from '../../domain/lock/backgroundTimeout';
 import type { Services } from '../../services/services';
-import type { Unsubscribe } from '../../services/types';
+import type { Unsubscribe } from '../../services/subscriptions';
 import type { LockState } from './lockState';
 
 /** Tracks `isAppActive`, and locks on a resume after the background timeout. */

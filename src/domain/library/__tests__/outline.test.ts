@@ -30,7 +30,7 @@ describe('listSections', () => {
     expect(listEntries(schema).map(({ ref }) => ref)).toEqual(expectedRefs);
   });
 
-  it('files a section of depth 3 under its chapter, with Hebrew numerals in Hebrew', () => {
+  it('groups a section of depth 3 under its chapter, with Hebrew numerals in Hebrew', () => {
     const schema = { sectionNames: ['Chapter'], heSectionNames: ['פרק'], content_counts: [0, [0, 0, 1]] };
 
     expect(listEntries(schema)[0]).toMatchObject({

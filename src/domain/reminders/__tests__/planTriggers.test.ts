@@ -7,7 +7,7 @@ import { planTriggers } from '../planTriggers';
 // Pesach 5787 begins on Thursday 2027-04-22, and its seventh day is Wednesday 2027-04-28.
 const BEFORE_PESACH = '2027-04-19T05:00:00';
 
-function plan(time, { now = '2027-01-11T05:00:00', ...options } = {}) {
+function planWithDefaults(time, { now = '2027-01-11T05:00:00', ...options } = {}) {
   return planTriggers(time, {
     now: new Date(now),
     region: 'diaspora',
@@ -33,15 +33,15 @@ describe('planTriggers in ordinary weeks', () => {
     ['23:59', [0, 1, 2, 3, 4]],
     ['00:00', [0, 1, 2, 3, 4, 5]],
   ])('repeats %s weekly on weekdays %j', (time, expectedWeekdays) => {
-    expect(plan(time)).toEqual(expectedWeekdays.map((weekday) => ({ type: 'weekly', weekday })));
+    expect(planWithDefaults(time)).toEqual(expectedWeekdays.map((weekday) => ({ type: 'weekly', weekday })));
   });
 
   it('does not depend on the time zone, so 07:00 stays 07:00 local', () => {
     setTimeZone('America/New_York');
-    const expectedTriggers = plan('07:00');
+    const expectedTriggers = planWithDefaults('07:00');
     setTimeZone('Asia/Jerusalem');
 
-    expect(plan('07:00')).toEqual(expectedTriggers);
+    expect(planWithDefaults('07:00')).toEqual(expectedTriggers);
   });
 });
 
@@ -54,21 +54,21 @@ describe('planTriggers around a festival', () => {
     ['07:00', '2027-04-23', 'israel', 1],
     ['07:00', '2027-04-26', 'diaspora', 1],
   ])('fires at %s on %s in %s %i times', (time, date, region, expectedCount) => {
-    expect(countFirings(plan(time, { now: BEFORE_PESACH, region }), date)).toBe(expectedCount);
+    expect(countFirings(planWithDefaults(time, { now: BEFORE_PESACH, region }), date)).toBe(expectedCount);
   });
 
   it('keeps weekly triggers on the weekdays without a festival', () => {
-    expect(listWeeklyDays(plan('07:00', { now: BEFORE_PESACH }))).toEqual([0, 1, 2]);
+    expect(listWeeklyDays(planWithDefaults('07:00', { now: BEFORE_PESACH }))).toEqual([0, 1, 2]);
   });
 
   it('repeats on all seven weekdays when silenceRestDays is false', () => {
-    expect(listWeeklyDays(plan('20:30', { now: BEFORE_PESACH, silenceRestDays: false }))).toEqual([
+    expect(listWeeklyDays(planWithDefaults('20:30', { now: BEFORE_PESACH, silenceRestDays: false }))).toEqual([
       0, 1, 2, 3, 4, 5, 6,
     ]);
   });
 
   it('extends dated triggers for months when maxTriggerCount allows it', () => {
-    expect(countFirings(plan('07:00', { now: BEFORE_PESACH, maxTriggerCount: 64 }), '2027-09-01')).toBe(1);
+    expect(countFirings(planWithDefaults('07:00', { now: BEFORE_PESACH, maxTriggerCount: 64 }), '2027-09-01')).toBe(1);
   });
 
   it.each([
@@ -76,11 +76,13 @@ describe('planTriggers around a festival', () => {
     ['06:59:59', 0],
     ['07:01:00', 0],
   ])('at %s plans a dated 07:00 of the same day %i times', (currentTime, expectedCount) => {
-    expect(countFirings(plan('07:00', { now: `2027-04-21T${currentTime}` }), '2027-04-21')).toBe(expectedCount);
+    expect(countFirings(planWithDefaults('07:00', { now: `2027-04-21T${currentTime}` }), '2027-04-21')).toBe(
+      expectedCount,
+    );
   });
 
   it('returns to weekly triggers after the festival', () => {
-    expect(listWeeklyDays(plan('07:00', { now: '2027-04-29T22:00:00' }))).toEqual([0, 1, 2, 3, 4, 5]);
+    expect(listWeeklyDays(planWithDefaults('07:00', { now: '2027-04-29T22:00:00' }))).toEqual([0, 1, 2, 3, 4, 5]);
   });
 });
 
@@ -92,7 +94,7 @@ describe('planTriggers on any start date', () => {
       region: fc.constantFrom('israel', 'diaspora'),
     });
     const property = fc.property(inputs, (input) => {
-      assertion(plan(input.time, { now: `${input.startDate}T05:00:00`, region: input.region }), input);
+      assertion(planWithDefaults(input.time, { now: `${input.startDate}T05:00:00`, region: input.region }), input);
     });
     fc.assert(property, { seed: 5787, numRuns: 1000 });
   }

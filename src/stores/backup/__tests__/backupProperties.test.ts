@@ -7,7 +7,7 @@ import { LANGUAGES } from '../../../domain/language';
 
 const SEED = 5787;
 
-const userText = (maxLength) =>
+const createTextArbitrary = (maxLength) =>
   fc.string({
     unit: fc.oneof(
       fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
@@ -51,8 +51,8 @@ describe('backup', () => {
       }),
       seed: fc.integer({ min: 1, max: 1e6 }),
       language: fc.constantFrom(...LANGUAGES),
-      title: userText(79),
-      note: userText(300),
+      title: createTextArbitrary(79),
+      note: createTextArbitrary(300),
     });
 
     await fc.assert(

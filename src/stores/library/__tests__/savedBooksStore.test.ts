@@ -1,6 +1,6 @@
 import { createResponse } from '../../../../dev/sefaria/createFakeSefaria';
 import { generateBook, LARGE_BOOK } from '../../../../dev/sefaria/generateBook';
-import { BYTES_PER_MB } from '../../../domain/library/bookSize';
+import { BYTES_PER_MEGABYTE } from '../../../domain/bytes';
 import { launchLibrary, signal } from './launchLibrary';
 
 /** As many chapters and verses as Psalms. Its batches start at chapters 1, 31, 61, 91 and 121. */
@@ -126,7 +126,7 @@ describe('large books', () => {
     await savedBooks.saveBook(LARGE_BOOK.title);
 
     expect(savedBooks.getState().downloads).toMatchObject([
-      { status: 'needsApproval', storedCount: 0, estimatedBytes: 25 * BYTES_PER_MB },
+      { status: 'needsApproval', storedCount: 0, estimatedBytes: 25 * BYTES_PER_MEGABYTE },
     ]);
   });
 
@@ -160,8 +160,8 @@ describe('large books', () => {
 
     const readTexts = await Promise.all(getItem.mock.results.map(({ value }) => value));
     expect(section.heText).toHaveLength(64);
-    expect(session.savedBooks.getState().records[0].book.sizeBytes).toBe(25 * BYTES_PER_MB);
+    expect(session.savedBooks.getState().records[0].book.sizeBytes).toBe(25 * BYTES_PER_MEGABYTE);
     expect(Math.max(...setItem.mock.calls.map(([, text]) => Buffer.byteLength(text)))).toBeLessThanOrEqual(500_000);
-    expect(Buffer.byteLength(readTexts.join(''))).toBeLessThan(BYTES_PER_MB / 2);
+    expect(Buffer.byteLength(readTexts.join(''))).toBeLessThan(BYTES_PER_MEGABYTE / 2);
   });
 });
