@@ -80,11 +80,22 @@ export function createDatabase(storage: KeyValueStorage, createId: () => string)
     return 'unreadable';
   }
 
+  async function writeGeneration(nextGeneration: string, values: Iterable<NamedValue>): Promise<void> {
+    const prefix = getKeyPrefix(nextGeneration);
+    try {
+      for (const [name, text] of values) await storage.setItem(prefix + name, text);
+    } catch (error) {
+      // Without a usable manifest, `open` could offer this partial generation in place of the user's data.
+      await storage.removeItems(await listKeys(prefix));
+      throw error;
+    }
+  }
+
   async function replaceAll(values: Iterable<NamedValue>): Promise<void> {
     // Data keys without a manifest read as damage, so an interrupted first import must leave one.
     if (isWritable && !isManifestStored) await writeManifest(generation);
     const nextGeneration = createId();
-    for (const [name, text] of values) await storage.setItem(getKeyPrefix(nextGeneration) + name, text);
+    await writeGeneration(nextGeneration, values);
     await writeManifest(nextGeneration);
   }
 

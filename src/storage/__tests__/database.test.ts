@@ -100,6 +100,17 @@ describe('replaceAll', () => {
     });
   });
 
+  it('leaves no partial generation beside the values of a corrupt manifest', async () => {
+    const storage = await createStorage(OLD_VALUES);
+    await storage.setItem(MANIFEST_KEY, '{');
+    const expectedKeys = await storage.getAllKeys();
+    const { database } = await openDatabase(failWrite(storage, 1));
+
+    await expect(database.replaceAll(Object.entries(NEW_VALUES))).rejects.toThrow('disk is full');
+
+    expect(await storage.getAllKeys()).toEqual(expectedKeys);
+  });
+
   it('replaces a corrupt manifest', async () => {
     const storage = await createStorage(OLD_VALUES);
     await storage.setItem(MANIFEST_KEY, '{');
