@@ -94,3 +94,16 @@ export function deleteCategory(journal: Journal, categoryId: string, context: Ch
   const deletedCategory = { ...category, deletedAt: toLocalTimestamp(context.now) };
   return { ...journal, categories: replaceRow(journal.categories, deletedCategory) };
 }
+
+/** Restores each deleted category that has goals. A save that wrote the categories but not the goals leaves one. */
+export function restoreUsedCategories(journal: Journal): Journal {
+  const usedCategories = journal.categories.filter(
+    ({ id, deletedAt }) =>
+      deletedAt !== null && journal.goals.some((goal) => goal.categoryId === id && goal.deletedAt === null),
+  );
+  if (usedCategories.length === 0) return journal;
+  const categories = journal.categories.map((category) =>
+    usedCategories.includes(category) ? { ...category, deletedAt: null } : category,
+  );
+  return { ...journal, categories };
+}

@@ -1,4 +1,5 @@
 import { unlockAchievements } from './achievements';
+import { restoreUsedCategories } from './categories';
 import type { ChangeContext } from './changeContext';
 import { toDateKey } from './dates';
 import { syncFocusGoals } from './focus/focusGoals';
@@ -9,5 +10,5 @@ import type { Journal } from './schema';
  * its reference, because the store writes each table whose reference has changed.
  */
 export function reconcileJournal(journal: Journal, { now }: ChangeContext): Journal {
-  return unlockAchievements(syncFocusGoals(journal, toDateKey(now)), now);
+  return unlockAchievements(syncFocusGoals(restoreUsedCategories(journal), toDateKey(now)), now);
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
+import { restoreUsedCategories } from '../categories';
 import { toLocalTimestamp } from '../dates';
 import { listDayValues } from '../dayTable';
 import { DEFAULT_GOAL_POINTS } from '../goals';
-import { listLiveRows } from '../rows';
 import { categorySchema, goalSchema, type Category, type Goal, type Journal } from '../schema';
 
 export interface PlaceholderNames {
@@ -50,10 +50,7 @@ function addMissingCategories(journal: Journal, name: string, timestamp: string)
       deletedAt: timestamp,
     }),
   );
-  const usedIds = new Set(listLiveRows(journal.goals).map((goal) => goal.categoryId));
-  return [...journal.categories, ...placeholders].map((category) =>
-    usedIds.has(category.id) ? { ...category, deletedAt: null } : category,
-  );
+  return [...journal.categories, ...placeholders];
 }
 
 /**
@@ -63,5 +60,6 @@ function addMissingCategories(journal: Journal, name: string, timestamp: string)
 export function repairReferences(journal: Journal, names: PlaceholderNames, now: Date): Journal {
   const timestamp = toLocalTimestamp(now);
   const journalWithGoals = { ...journal, goals: addMissingGoals(journal, names.goalTitle, timestamp) };
-  return { ...journalWithGoals, categories: addMissingCategories(journalWithGoals, names.categoryName, timestamp) };
+  const categories = addMissingCategories(journalWithGoals, names.categoryName, timestamp);
+  return restoreUsedCategories({ ...journalWithGoals, categories });
 }

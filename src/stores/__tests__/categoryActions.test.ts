@@ -3,8 +3,9 @@ import { listCategories } from '../../domain/categories';
 import { MAX_CATEGORY_COUNT } from '../../domain/limits';
 
 async function launchWithCategories() {
-  const { stores, getJournal } = await launchStores();
+  const { device, stores, getJournal } = await launchStores();
   return {
+    device,
     stores,
     getJournal,
     ids: getJournal().categories.map(({ id }) => id),
@@ -51,6 +52,21 @@ describe('deleteCategory', () => {
     await stores.categories.deleteCategory(ids[0], ids[2]);
 
     expect(getJournal().goals[0].categoryId).toBe(ids[2]);
+  });
+
+  it('is undone at the next launch when the moved goals could not be saved', async () => {
+    const { device, stores, ids } = await launchWithCategories();
+    saveGoal(stores);
+    await stores.journal.save();
+    const { setItem } = device.fakes.storage;
+    device.fakes.storage.setItem = (key, text) =>
+      key.endsWith(':goals') ? Promise.reject(new Error('disk full')) : setItem(key, text);
+
+    await stores.categories.deleteCategory(ids[0], ids[2]);
+    await stores.journal.save();
+
+    const { journal } = (await device.launch()).journal.getState();
+    expect(listCategories(journal.categories).map(({ id }) => id)).toEqual(ids);
   });
 
   it('keeps the row that a deleted goal refers to', async () => {
