@@ -21,7 +21,9 @@ function normalizeTitle(title: string): string {
 function listEntries(nodes: readonly CatalogNode[], category?: Bilingual): SearchEntry[] {
   return nodes.flatMap((node) => {
     if (node.contents) return listEntries(node.contents, category ?? node.title);
-    const names = normalizeTitle([node.title.en, node.title.he, ...(ALIASES.get(node.title.en) ?? [])].join('\n'));
+    const allNames = [node.title.en, node.title.he, ...(ALIASES.get(node.title.en) ?? [])].join('\n');
+    // Punctuation at the end of a name becomes a space, which would prevent an exact match.
+    const names = normalizeTitle(allNames).replaceAll(' \n', '\n');
     return { book: { ...node, description: node.description ?? category }, names: `\n${names}\n` };
   });
 }

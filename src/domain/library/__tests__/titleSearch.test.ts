@@ -22,6 +22,12 @@ describe('searchTitles', () => {
     expect(listTitles('ruth')).toEqual(['Ruth', 'Ruth Rabbah', 'Midrash of Ruth', 'Rashi on Ruth']);
   });
 
+  it('ranks an exact title first when it ends in punctuation', () => {
+    const catalog = ['Siddur (Ari) Notes', 'Siddur (Ari)'].map((en) => ({ title: { en, he: 'סידור' } }));
+
+    expect(searchTitles(catalog, 'Siddur (Ari)')[0].title.en).toBe('Siddur (Ari)');
+  });
+
   it('matches words in any order', () => {
     expect(listTitles('ruth,  RASHI')).toEqual(['Rashi on Ruth']);
   });
