@@ -35,6 +35,7 @@ function parseBody<Schema extends v.GenericSchema>(path: string, body: string, s
 
 /** Returns a function that GETs and validates a path. After a 429 it sends nothing until Retry-After has passed. */
 export function createRequestJson(services: SefariaServices): RequestJson {
+  // Monotonic, so that setting the device clock back does not extend the block.
   let blockedUntilMs = 0;
 
   async function sendRequest(path: string, signal: AbortSignal): Promise<HttpResponse> {
@@ -56,13 +57,13 @@ export function createRequestJson(services: SefariaServices): RequestJson {
 
   return async (path, schema, signal) => {
     if (signal.aborted) throw new SefariaError('network', `request for ${path} is aborted`);
-    const blockedMs = blockedUntilMs - services.clock.now().getTime();
+    const blockedMs = blockedUntilMs - services.clock.getMonotonicMs();
     if (blockedMs > 0) throw new SefariaError('rateLimited', `requests are blocked for ${blockedMs} ms`, blockedMs);
     const response = await sendRequest(path, signal);
     if (response.status === 429) {
       const nowMs = services.clock.now().getTime();
       const retryAfterMs = parseRetryAfter(response.getHeader('Retry-After'), nowMs);
-      blockedUntilMs = nowMs + retryAfterMs;
+      blockedUntilMs = services.clock.getMonotonicMs() + retryAfterMs;
       throw new SefariaError('rateLimited', `${path} returned status 429`, retryAfterMs);
     }
     if (response.status !== 200) throw new SefariaError('rejected', `${path} returned status ${response.status}`);

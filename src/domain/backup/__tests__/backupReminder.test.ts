@@ -24,4 +24,8 @@ describe('isBackupDue', () => {
   ])('with %s %i days ago returns %s', (key, daysAgo, expected) => {
     expect(isBackupDue(createJournal(40, { [key]: addDays(TODAY, -daysAgo) }), TODAY)).toBe(expected);
   });
+
+  it('ignores an export date that lies a year ahead', () => {
+    expect(isBackupDue(createJournal(40, { lastExportDate: addDays(TODAY, 365) }), TODAY)).toBe(true);
+  });
 });

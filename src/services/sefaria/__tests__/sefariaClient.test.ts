@@ -88,6 +88,17 @@ describe('requests', () => {
 
     expect(get).toHaveBeenCalledTimes(2);
   });
+
+  it('ends a Retry-After on time when the device clock is set back', async () => {
+    const { client, device, get } = createClient();
+    get.mockResolvedValueOnce(createResponse(429, '', { 'Retry-After': '30' }));
+    await expect(client.fetchCatalog(signal)).rejects.toMatchObject({ kind: 'rateLimited' });
+    device.setTime('2026-01-01T12:00:00');
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await client.fetchCatalog(signal)).not.toHaveLength(0);
+  });
 });
 
 describe('responses', () => {
