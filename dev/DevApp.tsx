@@ -5,6 +5,7 @@ import type { Language } from '../src/domain/language';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { BrowserDirection } from './browser/BrowserDirection';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { reportFontScale } from './browser/reportFontScale';
 import { consumeUrlParameters } from './browser/urlParameters';
 import { applyDevControls } from './controls/applyDevControls';
 import { createDevControls } from './controls/devControls';
@@ -16,6 +17,7 @@ const isBrowser = Platform.OS === 'web';
 const controls = createDevControls();
 const baseServices = isBrowser ? createBrowserServices(controls) : createDeviceServices();
 const services = applyDevControls(baseServices, controls);
+if (isBrowser) reportFontScale();
 
 async function prepareStorage(): Promise<void> {
   const { scenario, language } = isBrowser ? consumeUrlParameters() : {};

@@ -17,6 +17,7 @@ export const test = base.extend<AppOptions & { app: AppDriver }>({
     const externalUrls: string[] = [];
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    await page.addInitScript((fontScale) => sessionStorage.setItem('fontScale', `${fontScale}`), textScale);
     await page.route(
       (url) => url.origin !== baseURL,
       (route) => {

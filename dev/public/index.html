@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* Gesture Handler 3 resets a sortable row's `pan-y` to `none` in a browser, so a swipe over it cannot scroll. */
       [style*='touch-action: none'] {
         touch-action: pan-y !important;

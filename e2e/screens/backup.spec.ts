@@ -31,8 +31,13 @@ test('delete all data', async ({ app }) => {
   await app.inspect('delete-data');
 });
 
-test('unreadable journal', async ({ app }) => {
-  await app.open();
-  await app.tapDevControls('Fail reads', 'Restart');
-  await app.inspect('recovery');
+test.describe(() => {
+  // The language setting is unreadable too, so the screen follows the device's locale.
+  test.use({ locale: ({ language }, setLocale) => setLocale(language) });
+
+  test('unreadable journal', async ({ app }) => {
+    await app.open();
+    await app.tapDevControls('Fail reads', 'Restart');
+    await app.inspect('recovery');
+  });
 });

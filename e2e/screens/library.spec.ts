@@ -34,6 +34,8 @@ async function returnToLibrary(app) {
 test('library, search and a category', async ({ app }) => {
   await openLibrary(app);
   await app.inspect('library');
+  await app.scrollTo(app.find(app.t('library.browse'), 'heading'));
+  await app.inspect('library-browse');
   await app.fill(app.t('library.search'), 'm');
   await app.inspect('library-search');
   await app.fill(app.t('library.search'), 'qqq');
