@@ -7,10 +7,8 @@ import { ListCard } from '../../components/ListCard';
 import { SwitchRow } from '../../components/ListRow';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
 import { getWeekday } from '../../domain/dates';
 import { createGoalForm, toGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goalForm';
-import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
 import { findLiveRow } from '../../domain/rows';
 import { useJournal } from '../../hooks/useJournal';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -21,6 +19,7 @@ import { useTryAction } from '../../hooks/useTryAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { CategoryField } from './CategoryField';
+import { GoalTitleField } from './GoalTitleField';
 import { PointsField } from './PointsField';
 import { translateGoalFormErrors } from './translateGoalFormErrors';
 import { useErrorScroll } from './useErrorScroll';
@@ -97,15 +96,12 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
       }
       footer={<Button label={t('goalEditor.save')} onPress={saveGoal} />}
     >
-      <TextField
+      <GoalTitleField
         label={t('goalEditor.titleLabel')}
-        placeholder={t('goalEditor.titlePlaceholder')}
-        variant="cardTitle"
         autoFocus={goalId === undefined}
         value={form.title}
-        maxCodePoints={MAX_GOAL_TITLE_LENGTH}
         error={messages.title}
-        onChangeText={(title) => updateForm({ title })}
+        onChange={(title) => updateForm({ title })}
       />
       <View onLayout={trackField('category')}>
         <CategoryField

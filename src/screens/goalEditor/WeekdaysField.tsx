@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
+import { WeekCard } from '../../components/WeekCard';
 import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/dates';
 import { useLocale } from '../../hooks/useLocale';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import type { FieldProps } from './fieldProps';
 
@@ -31,7 +31,7 @@ export function WeekdaysField({ value, error, onChange }: FieldProps<readonly We
 
   return (
     <Section title={t('goalEditor.days')}>
-      <Card style={styles.card}>
+      <WeekCard>
         <View style={styles.week}>
           {WEEKDAYS.map((weekday) => {
             const isChecked = value.includes(weekday);
@@ -64,18 +64,17 @@ export function WeekdaysField({ value, error, onChange }: FieldProps<readonly We
             />
           ))}
         </ChipGroup>
-      </Card>
+      </WeekCard>
       <FieldError message={error} />
     </Section>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, gap: spacing.sm },
   week: { flexDirection: 'row' },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   day: {
-    width: '90%',
+    width: '88%',
     maxWidth: MIN_TOUCH_SIZE,
     maxHeight: MIN_TOUCH_SIZE,
     aspectRatio: 1,

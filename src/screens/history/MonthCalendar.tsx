@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Touchable } from '../../components/Touchable';
+import { WeekCard } from '../../components/WeekCard';
 import { compareMonths, getNextMonth, getPreviousMonth, type HebrewMonth } from '../../domain/hebrewCalendar';
 import type { HistoryDay, MonthRange } from '../../domain/history';
 import { useLocale } from '../../hooks/useLocale';
@@ -42,37 +42,37 @@ export function MonthCalendar({ month, range, days, onChangeMonth }: MonthCalend
   }
 
   return (
-    <Card style={styles.card}>
-      <Stepper
-        unit="month"
-        hasPrevious={compareMonths(month, range.firstMonth) > 0}
-        hasNext={compareMonths(month, range.lastMonth) < 0}
-        onStep={(step) => onChangeMonth(step < 0 ? getPreviousMonth(month) : getNextMonth(month))}
-      >
-        <Touchable
-          aria-label={formatMonthAndYear(month)}
-          accessibilityHint={t('diary.month.choose')}
-          onPress={chooseMonth}
-          style={styles.monthButton}
+    <WeekCard>
+      <View style={styles.stepper}>
+        <Stepper
+          unit="month"
+          hasPrevious={compareMonths(month, range.firstMonth) > 0}
+          hasNext={compareMonths(month, range.lastMonth) < 0}
+          onStep={(step) => onChangeMonth(step < 0 ? getPreviousMonth(month) : getNextMonth(month))}
         >
-          <AppText variant="cardTitle" align="center" style={styles.monthName}>
-            {formatMonthAndYear(month)}
-          </AppText>
-          <Icon name="chevron-down" size={16} color="accent" />
-        </Touchable>
-      </Stepper>
-      <View style={styles.grid}>
-        <MonthGrid month={month} renderDay={renderDay} />
+          <Touchable
+            aria-label={formatMonthAndYear(month)}
+            accessibilityHint={t('diary.month.choose')}
+            onPress={chooseMonth}
+            style={styles.monthButton}
+          >
+            <AppText variant="cardTitle" align="center" style={styles.monthName}>
+              {formatMonthAndYear(month)}
+            </AppText>
+            <Icon name="chevron-down" size={16} color="accent" />
+          </Touchable>
+        </Stepper>
       </View>
+      <MonthGrid month={month} renderDay={renderDay} />
       <View style={styles.legend}>
         <CalendarLegend />
       </View>
-    </Card>
+    </WeekCard>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { padding: spacing.md, paddingBottom: spacing.lg },
+  stepper: { paddingHorizontal: spacing.sm },
   monthButton: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -81,7 +81,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
   },
   monthName: { flexShrink: 1 },
-  // The grid takes most of the card's padding, so a day is 44 wide from a screen width of 360.
-  grid: { marginHorizontal: -spacing.sm },
-  legend: { paddingTop: spacing.md, paddingHorizontal: spacing.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+  legend: {
+    marginHorizontal: spacing.sm,
+    padding: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

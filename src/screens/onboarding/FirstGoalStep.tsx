@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NightScreen } from '../../components/NightScreen';
-import { TextField } from '../../components/TextField';
 import { createGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goalForm';
-import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
 import { useDraft } from '../../hooks/useDraft';
 import { useJournal } from '../../hooks/useJournal';
 import { useStores } from '../../hooks/useStores';
 import { useTryAction } from '../../hooks/useTryAction';
 import { CategoryField } from '../goalEditor/CategoryField';
+import { GoalTitleField } from '../goalEditor/GoalTitleField';
 import { translateGoalFormErrors } from '../goalEditor/translateGoalFormErrors';
 import { StarterPackages } from '../goalLibrary/StarterPackages';
 
@@ -54,13 +53,11 @@ export function FirstGoalStep({ onBack }: { onBack(): void }): ReactNode {
       <AppText color="textSecondary" align="center">
         {t('onboarding.firstGoalMessage')}
       </AppText>
-      <TextField
+      <GoalTitleField
         label={t('onboarding.ownGoal')}
-        placeholder={t('goalEditor.titlePlaceholder')}
         value={form.title}
-        maxCodePoints={MAX_GOAL_TITLE_LENGTH}
         error={messages.title}
-        onChangeText={(title) => setDraft({ ...form, title })}
+        onChange={(title) => setDraft({ ...form, title })}
       />
       {hasOwnGoal && (
         <CategoryField

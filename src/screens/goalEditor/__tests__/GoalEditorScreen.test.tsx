@@ -32,6 +32,14 @@ describe('a new goal', () => {
     expect(goals[1]).toMatchObject({ title: 'Call home', categoryId, points: 26, weekdays: [2, 6], active: false });
   });
 
+  it('replaces a line break pasted into the title with a space', async () => {
+    const { fill } = await renderNewGoalEditor();
+
+    await fill('Title', 'Call\r\nhome');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call home');
+  });
+
   it('can be given a new category', async () => {
     const { fill, press } = await renderNewGoalEditor();
     await fill('Title', 'Call home');
