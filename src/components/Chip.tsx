@@ -12,14 +12,24 @@ interface ChipProps {
   /** Makes the chip a radio button. Without it, the chip is a plain button. */
   isSelected?: boolean;
   icon?: IconName;
+  /** Colors the icon alone. Without it, a chip with an icon is an action, in the accent color. */
+  iconTint?: string;
   /** Use on a card, where the default fill would not show. */
   isMuted?: boolean;
   showsCheckmark?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, isMuted, showsCheckmark = true }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  iconTint,
+  isMuted,
+  showsCheckmark = true,
+}: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'onAccent' : icon ? 'accent' : 'textPrimary';
+  const color = isSelected ? 'onAccent' : icon && !iconTint ? 'accent' : 'textPrimary';
   const leadingIcon = isSelected && showsCheckmark ? 'checkmark' : icon;
   return (
     <Touchable
@@ -29,7 +39,7 @@ export function Chip({ label, onPress, isSelected, icon, isMuted, showsCheckmark
       onPress={onPress}
       style={[styles.chip, isMuted && styles.muted, isSelected && styles.selected]}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
+      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} tint={isSelected ? undefined : iconTint} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>

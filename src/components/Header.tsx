@@ -8,23 +8,26 @@ import { AppText } from './AppText';
 import { HeaderDate } from './HeaderDate';
 import { IconButton } from './IconButton';
 
-/** The large title steps down in size while it wraps, which depends on the language, text size and buttons. */
+const TITLE_VARIANTS: Record<'large' | 'compact', readonly TextVariant[]> = {
+  large: ['screenTitle', 'title', 'section'],
+  compact: ['section', 'cardTitle'],
+};
+
+/** The title steps down in size while it wraps, which depends on the language, text size and buttons. */
 function FittedTitle({ isCompact, children }: PropsWithChildren<{ isCompact: boolean }>): ReactNode {
-  const [fittedVariant, setFittedVariant] = useState<TextVariant>('screenTitle');
+  const [variantIndexes, setVariantIndexes] = useState({ large: 0, compact: 0 });
+  const size = isCompact ? 'compact' : 'large';
+  const [variant = 'section', smallerVariant] = TITLE_VARIANTS[size].slice(variantIndexes[size]);
 
   function shrinkWrappedTitle({ nativeEvent }: LayoutChangeEvent): void {
-    const maxLineHeight = Math.ceil(getFontStyle(fittedVariant, 'latin').lineHeight * MAX_FONT_SCALE) + 1;
-    if (isCompact || nativeEvent.layout.height <= maxLineHeight) return;
-    setFittedVariant(fittedVariant === 'screenTitle' ? 'title' : 'section');
+    // Hebrew has the tallest lines.
+    const maxLineHeight = Math.ceil(getFontStyle(variant, 'hebrew').lineHeight * MAX_FONT_SCALE) + 1;
+    if (!smallerVariant || nativeEvent.layout.height <= maxLineHeight) return;
+    setVariantIndexes({ ...variantIndexes, [size]: variantIndexes[size] + 1 });
   }
 
   return (
-    <AppText
-      role="heading"
-      variant={isCompact ? 'section' : fittedVariant}
-      numberOfLines={2}
-      onLayout={shrinkWrappedTitle}
-    >
+    <AppText role="heading" variant={variant} numberOfLines={2} onLayout={shrinkWrappedTitle}>
       {children}
     </AppText>
   );

@@ -7,14 +7,17 @@ import { Icon, type IconName } from './Icon';
 
 const BACKGROUND_ALPHA_HEX = '24';
 
+export type IconTileColor = CategoryColor | 'error';
+
 interface IconTileProps {
   icon: IconName;
-  color: CategoryColor;
+  color: IconTileColor;
   size?: number;
 }
 
 export function IconTile({ icon, color, size = 36 }: IconTileProps): ReactNode {
-  const tint = useTheme().categoryColors[color];
+  const { colors, categoryColors } = useTheme();
+  const tint = color === 'error' ? colors.error : categoryColors[color];
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: tint + BACKGROUND_ALPHA_HEX }]}>
       <Icon name={icon} size={Math.round(size * 0.53)} tint={tint} />

@@ -1,15 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CategoryColor } from '../domain/categoryStyle';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { IconTile, type IconTileColor } from './IconTile';
 
 interface InfoCardProps extends PropsWithChildren {
   icon: IconName;
-  color: CategoryColor;
+  color: IconTileColor;
   title: string;
   message: string;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getWeekday, WEEKDAYS, type DateKey } from '../domain/dates';
 import { getFirstDateOfMonth, listDatesOfMonth, type HebrewMonth } from '../domain/hebrewCalendar';
 import { useLocale } from '../hooks/useLocale';
 import { spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 
 interface MonthGridProps {
@@ -13,12 +14,13 @@ interface MonthGridProps {
 
 /** Lays out a Hebrew month in weeks from Sunday to Shabbat. */
 export function MonthGrid({ month, renderDay }: MonthGridProps): ReactNode {
+  const styles = useStyles();
   const { formatWeekday } = useLocale();
   return (
     <View style={styles.grid}>
       {WEEKDAYS.map((weekday) => (
-        <View key={weekday} aria-hidden style={styles.cell}>
-          <AppText variant="caption" color="textSecondary">
+        <View key={weekday} aria-hidden style={[styles.cell, styles.weekday]}>
+          <AppText variant="captionStrong" color="textSecondary">
             {formatWeekday(weekday, 'narrow')}
           </AppText>
         </View>
@@ -35,7 +37,9 @@ export function MonthGrid({ month, renderDay }: MonthGridProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   cell: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
-});
+  // In Hebrew, weekdays and days of the month are the same letters, so a line separates them.
+  weekday: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));

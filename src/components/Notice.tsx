@@ -6,6 +6,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const BORDER_ALPHA_HEX = '24';
 const TONES = {
   info: { background: 'accentContainer', content: 'accent' },
   warning: { background: 'pointsContainer', content: 'pointsText' },
@@ -25,7 +26,9 @@ export function Notice({ tone = 'info', icon, title, message, children }: Notice
   const { colors } = useTheme();
   const { background, content } = TONES[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.notice, { backgroundColor: colors[background], borderColor: colors[content] + BORDER_ALPHA_HEX }]}
+    >
       <View style={styles.row}>
         <Icon name={icon} size={22} color={content} />
         <View style={styles.text}>
@@ -43,7 +46,7 @@ export function Notice({ tone = 'info', icon, title, message, children }: Notice
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.md, padding: 14, borderRadius: radius.row },
+  notice: { gap: spacing.md, padding: 13, borderWidth: 1, borderRadius: radius.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
 });

@@ -14,11 +14,13 @@ export function ProgressBar({ ratio, tint }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.bar, { backgroundColor: colors.divider }]}>
-      <View style={[styles.bar, { width: `${Math.min(ratio, 1) * 100}%`, backgroundColor: tint ?? colors.accent }]} />
+      {ratio > 0 && (
+        <View style={[styles.bar, { width: `${Math.min(ratio, 1) * 100}%`, backgroundColor: tint ?? colors.accent }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, borderRadius: radius.pill },
+  bar: { height: 8, minWidth: 8, borderRadius: radius.pill },
 });

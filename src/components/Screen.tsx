@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScrollRef } from '../hooks/useScrollRef';
@@ -10,7 +10,12 @@ import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import { Header, type HeaderProps } from './Header';
 
 const GLOW_HEIGHT = 320;
-const COMPACT_HEADER_OFFSET = 24;
+const CONTENT_TOP_PADDING = spacing.xs;
+
+/** Returns whether the content has scrolled far enough for the header to cover a part of it. */
+export function isUnderHeader({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): boolean {
+  return nativeEvent.contentOffset.y > CONTENT_TOP_PADDING;
+}
 
 interface ScreenFrameProps extends HeaderProps, PropsWithChildren {
   /** Stays at the bottom, above the keyboard. */
@@ -29,7 +34,11 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...headerProps} />
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footerFrame}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -51,7 +60,7 @@ export function Screen({ scrollRef, children, ...frameProps }: ScreenProps): Rea
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)}
+        onScroll={(event) => setIsScrolled(isUnderHeader(event))}
       >
         {children}
       </Animated.ScrollView>
@@ -63,6 +72,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   glow: { position: 'absolute', top: 0, start: 0, end: 0, height: GLOW_HEIGHT },
   fill: { flex: 1 },
-  content: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: CONTENT_TOP_PADDING,
+    paddingBottom: spacing.xxl,
+  },
+  footerFrame: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
 }));

@@ -18,13 +18,23 @@ export function Toggle({ isOn }: { isOn: boolean }): ReactNode {
   }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: 50, height: 30, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
-  trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onAccent },
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  track: {
+    width: 50,
+    height: 30,
+    padding: 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    // On a dark card, a track filled with the outline color is nearly as bright as one that is on.
+    backgroundColor: isDark ? colors.cardMuted : colors.outline,
+  },
+  trackOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: isDark ? colors.outline : colors.card },
+  thumbOn: { backgroundColor: colors.onAccent },
 }));

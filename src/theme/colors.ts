@@ -80,7 +80,7 @@ export const lightTheme: Theme = {
   screenGlow: ['rgba(21, 82, 196, 0.11)', 'rgba(21, 82, 196, 0)'],
   sky: {
     morning: ['#FFFFFF', '#FFF1DE'],
-    afternoon: ['#FFFFFF', '#E8F1FF'],
+    afternoon: ['#FFFFFF', '#FFF9E3'],
     evening: ['#FFFFFF', '#FDEBE0'],
     night: ['#FFFFFF', '#E7E8FA'],
   },

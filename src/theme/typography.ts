@@ -27,6 +27,9 @@ export const FONT_FAMILIES: Record<Script, Record<FontRole, FontFamily>> = {
   },
 };
 
+/** Frank Ruhl Libre draws smaller letters than the other title fonts, and Hebrew has no capitals for an overline. */
+const HEBREW_SIZE_INCREASE = 2;
+
 export const MAX_FONT_SCALE = 1.6;
 export const SOURCE_LINE_HEIGHT_RATIO = 1.65;
 
@@ -63,6 +66,10 @@ export function getFontStyle(variant: TextVariant, script: Script): FontStyle {
   const { role, fontSize, lineHeight } = VARIANTS[variant];
   const style: FontStyle = { fontFamily: FONT_FAMILIES[script][role], fontSize, lineHeight };
   if (variant === 'number' || variant === 'largeNumber') style.fontVariant = ['tabular-nums'];
+  if (script === 'hebrew' && (role === 'title' || role === 'italic' || variant === 'overline')) {
+    style.fontSize += HEBREW_SIZE_INCREASE;
+    style.lineHeight += HEBREW_SIZE_INCREASE;
+  }
   if (variant === 'overline' && script !== 'hebrew') {
     style.textTransform = 'uppercase';
     style.letterSpacing = 1.1;

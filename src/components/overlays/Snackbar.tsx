@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SnackbarMessage } from '../../hooks/useOverlays';
 import { useTimedValue } from '../../hooks/useTimedValue';
+import { darkTheme } from '../../theme/colors';
 import { contentColumn, durationMs, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { ThemeContext } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -19,8 +20,8 @@ interface SnackbarProps extends SnackbarMessage {
   onActionPress?(): void;
 }
 
+/** It is dark in both appearances, so that it does not glare at night. */
 export function Snackbar({ text, action, isAtTop, onActionPress }: SnackbarProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const visibility = useTimedValue(1, durationMs.normal, 0);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -30,31 +31,33 @@ export function Snackbar({ text, action, isAtTop, onActionPress }: SnackbarProps
   const position = isAtTop ? { top: insets.top + spacing.md } : { bottom: insets.bottom + BOTTOM_OFFSET };
   useAnnouncement(text);
   return (
-    <View style={[styles.anchor, position, !action && styles.passive]}>
-      <Animated.View role="alert" style={[styles.snackbar, entranceStyle]}>
-        <AppText variant="label" color="background" style={styles.text}>
-          {text}
-        </AppText>
-        {action && (
-          <Touchable
-            aria-label={action.label}
-            onPress={() => {
-              onActionPress?.();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <AppText variant="label" color="accentContainer" style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </Animated.View>
-    </View>
+    <ThemeContext value={darkTheme}>
+      <View style={[styles.anchor, position, !action && styles.passive]}>
+        <Animated.View role="alert" style={[styles.snackbar, entranceStyle]}>
+          <AppText variant="label" style={styles.text}>
+            {text}
+          </AppText>
+          {action && (
+            <Touchable
+              aria-label={action.label}
+              onPress={() => {
+                onActionPress?.();
+                action.onPress();
+              }}
+              style={styles.action}
+            >
+              <AppText variant="label" color="accent">
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </Animated.View>
+      </View>
+    </ThemeContext>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
+const styles = StyleSheet.create({
   anchor: { ...contentColumn, position: 'absolute' },
   passive: { pointerEvents: 'none' },
   snackbar: {
@@ -67,11 +70,12 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.row,
-    backgroundColor: colors.textPrimary,
-    boxShadow: cardShadow,
+    borderWidth: 1,
+    borderColor: darkTheme.colors.outline,
+    backgroundColor: darkTheme.colors.cardMuted,
+    boxShadow: darkTheme.cardShadow,
   },
   // A long action label moves to its own line instead of squeezing the message.
-  text: { flexGrow: 1, flexBasis: '70%', paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
-}));
+});

@@ -24,7 +24,7 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
     const answer = await openOverlay<boolean>((close) => (
       <Sheet
         title={title}
-        picture={<IconTile icon={icon} color={isDestructive ? 'pink' : 'blue'} size={56} />}
+        picture={<IconTile icon={icon} color={isDestructive ? 'error' : 'blue'} size={56} />}
         footer={
           <ButtonRow>
             <Button variant="neutral" label={cancelLabel} onPress={() => close(false)} />

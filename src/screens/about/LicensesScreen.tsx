@@ -1,18 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CardSlice } from '../../components/CardSlice';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
 import { Sheet } from '../../components/overlays/Sheet';
-import { ScreenFrame } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { FONT_NOTICES, getLicenseParagraphs, LIBRARY_NOTICES, type LicenseNotice } from '../../content/licenseNotices';
 import { useLocale } from '../../hooks/useLocale';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/routes';
-import { contentColumn, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 
 function LicenseSheet({ notice }: { notice: LicenseNotice }): ReactNode {
   // License texts are in English, so they align left in every interface language.
@@ -38,16 +38,25 @@ function NoticeRow({ notice }: { notice: LicenseNotice }): ReactNode {
   return (
     <ListRow
       title={notice.name}
-      subtitle={`${notice.license} · ${notice.copyright}`}
+      subtitle={notice.license}
       onPress={() => void openOverlay(() => <LicenseSheet notice={notice} />)}
     />
   );
 }
 
-function ListHeader(): ReactNode {
+export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[styles.row, styles.header]}>
+    <ListScreen
+      title={t('about.licenses.title')}
+      onBack={navigation.goBack}
+      items={LIBRARY_NOTICES}
+      renderItem={(notice, index) => (
+        <CardSlice isFirst={index === 0} isLast={index === LIBRARY_NOTICES.length - 1}>
+          <NoticeRow notice={notice} />
+        </CardSlice>
+      )}
+    >
       <AppText color="textSecondary">{t('about.licenses.message')}</AppText>
       <Section title={t('about.topics.fonts.title')}>
         <ListCard>
@@ -57,34 +66,10 @@ function ListHeader(): ReactNode {
         </ListCard>
       </Section>
       <Section title={t('about.licenses.libraries')} />
-    </View>
-  );
-}
-
-export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ScreenFrame title={t('about.licenses.title')} onBack={navigation.goBack}>
-      <FlashList
-        data={LIBRARY_NOTICES}
-        keyExtractor={({ name }) => name}
-        ListHeaderComponent={ListHeader}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <ListCard>
-              <NoticeRow notice={item} />
-            </ListCard>
-          </View>
-        )}
-      />
-    </ScreenFrame>
+    </ListScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: spacing.lg },
-  row: { ...contentColumn, paddingBottom: spacing.sm },
-  header: { gap: spacing.md, paddingTop: spacing.xs },
   licenseText: { gap: spacing.md },
 });

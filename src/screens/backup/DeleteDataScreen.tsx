@@ -16,7 +16,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
       onBack={navigation.goBack}
       footer={<EraseConfirmationForm onFailed={(text) => showSnackbar({ text })} />}
     >
-      <InfoCard icon="trash" color="pink" title={t('backup.erase.warningTitle')} message={t('backup.erase.warning')}>
+      <InfoCard icon="trash" color="error" title={t('backup.erase.warningTitle')} message={t('backup.erase.warning')}>
         <Button
           variant="secondary"
           label={t('backup.erase.exportFirst')}

@@ -10,11 +10,13 @@ import { MAX_FOCUS_NOTE_LENGTH } from '../../domain/limits';
 import { useJournal } from '../../hooks/useJournal';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
 import type { FocusForm } from './useFocusForm';
 
 export function FocusFormFields({ form }: { form: FocusForm }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { categoryColors } = useTheme();
   const categories = useJournal((journal) => listCategories(journal.categories));
   return (
     <View style={styles.fields}>
@@ -23,10 +25,11 @@ export function FocusFormFields({ form }: { form: FocusForm }): ReactNode {
           <Chip icon="add" label={t('categories.new')} onPress={() => navigation.navigate('Goals')} />
         ) : (
           <ChipGroup label={t('focus.form.area')}>
-            {categories.map(({ id, name, icon }) => (
+            {categories.map(({ id, name, icon, color }) => (
               <Chip
                 key={id}
                 icon={icon}
+                iconTint={categoryColors[color]}
                 label={name}
                 isSelected={form.fields.categoryId === id}
                 onPress={() => form.change({ categoryId: id })}

@@ -1,16 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { FocalCard, FocalCardTitle } from '../../components/FocalCard';
 import { ProgressBar } from '../../components/ProgressBar';
 import { getFocusProgress, type FocusArea, type FocusProgress } from '../../domain/focus/monthlyFocus';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
-import { radius, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { FocusNote } from './FocusNote';
 import { FocusRing } from './FocusRing';
@@ -28,20 +27,14 @@ export function FocusSummary({ focus, category }: FocusArea): ReactNode {
   const progress = useJournal((journal) => getFocusProgress(journal, focus, today));
   const isComplete = progress.missingCount === 0;
   return (
-    <Card>
-      <LinearGradient
-        colors={[colors.card, isComplete ? colors.successContainer : colors.accentContainer]}
-        style={[StyleSheet.absoluteFill, styles.background]}
-      />
+    <FocalCard tint={isComplete ? 'successContainer' : 'accentContainer'}>
       <View style={styles.heading}>
         <FocusRing ratio={progress.ratio} size={68} />
         <View style={styles.headingText}>
           <AppText variant="overline" color="textSecondary">
             {formatMonthAndYear(focus)}
           </AppText>
-          <AppText role="heading" variant="title">
-            {category.name}
-          </AppText>
+          <FocalCardTitle>{category.name}</FocalCardTitle>
           <AppText variant="caption" color="textSecondary">
             {t('focus.daysSoFar', { doneCount: progress.doneCount, count: progress.elapsedCount })}
           </AppText>
@@ -54,12 +47,11 @@ export function FocusSummary({ focus, category }: FocusArea): ReactNode {
           {describeTarget(t, progress)}
         </AppText>
       </View>
-    </Card>
+    </FocalCard>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.card - 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   headingText: { flex: 1, gap: 2 },
   target: { gap: spacing.sm },

@@ -1,9 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { FocalCard, FocalCardTitle } from '../../components/FocalCard';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { getTimestampDate } from '../../domain/dates';
@@ -11,19 +10,18 @@ import { getCompletionRate, type GoalCompletion } from '../../domain/goalStatist
 import type { Goal } from '../../domain/schema';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
-import { radius, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatRate } from './formatRate';
 
 export function GoalOverview({ goal, completion }: { goal: Goal; completion: GoalCompletion }): ReactNode {
   const { t } = useTranslation();
-  const { sky, categoryColors } = useTheme();
+  const { categoryColors } = useTheme();
   const { formatHebrewDate } = useLocale();
   const category = useJournal((journal) => journal.categories.find(({ id }) => id === goal.categoryId));
   const { doneCount, scheduledCount } = completion;
   return (
-    <Card>
-      <LinearGradient colors={sky.afternoon} style={[StyleSheet.absoluteFill, styles.sky]} />
+    <FocalCard>
       <View style={styles.heading}>
         {category && (
           <View style={styles.category}>
@@ -33,9 +31,9 @@ export function GoalOverview({ goal, completion }: { goal: Goal; completion: Goa
             </AppText>
           </View>
         )}
-        <AppText role="heading" variant="title">
+        <FocalCardTitle>
           {goal.deletedAt === null ? goal.title : t('today.removedGoal', { title: goal.title })}
-        </AppText>
+        </FocalCardTitle>
       </View>
       {scheduledCount > 0 && (
         <View style={styles.rate}>
@@ -52,12 +50,11 @@ export function GoalOverview({ goal, completion }: { goal: Goal; completion: Goa
           </View>
         </View>
       )}
-    </Card>
+    </FocalCard>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { borderRadius: radius.card - 1 },
   heading: { gap: spacing.xs },
   category: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   rate: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },

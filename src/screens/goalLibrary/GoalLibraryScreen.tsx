@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { ScreenFrame } from '../../components/Screen';
+import { isUnderHeader, ScreenFrame } from '../../components/Screen';
 import type { BuiltInCategoryKey } from '../../content/builtInCategories';
 import { GOAL_PACKAGES, type GoalPackage } from '../../content/goalLibrary';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,7 +25,7 @@ export function GoalLibraryScreen({ navigation }: ScreenProps<'GoalLibrary'>): R
         initialNumToRender={3}
         ListHeaderComponent={<TopicFilter selectedTopic={topic} onSelect={setTopic} />}
         contentContainerStyle={styles.content}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        onScroll={(event) => setIsScrolled(isUnderHeader(event))}
       />
     </ScreenFrame>
   );

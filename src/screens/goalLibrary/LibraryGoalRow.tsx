@@ -13,6 +13,8 @@ import { AddButton } from './AddButton';
 import { useScaledWidth } from './useScaledWidth';
 
 const MIN_TITLE_WIDTH = 140;
+/** The title takes the free space of a shared line, and the actions spread only on a line of their own. */
+const TITLE_FLEX_GROW = 1000;
 const SUNDAY_TO_FRIDAY = WEEKDAYS.slice(0, SHABBAT);
 
 function WeekdaysLabel({ weekdays }: { weekdays: Weekday[] }): ReactNode {
@@ -61,13 +63,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
     paddingVertical: 6,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  text: { flexGrow: 1, paddingVertical: spacing.xs },
+  text: { flexGrow: TITLE_FLEX_GROW, paddingVertical: spacing.xs },
   weekdays: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 }));

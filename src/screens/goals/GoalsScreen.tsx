@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
@@ -29,10 +28,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
 
   return (
     <Screen title={t('categories.title')} onBack={navigation.goBack} scrollRef={scrollRef}>
-      <Section title={t('categories.heading')} variant="section">
-        <AppText variant="caption" color="textSecondary" style={{ paddingHorizontal: 4 }}>
-          {t('categories.reorderHint')}
-        </AppText>
+      <Section title={t('categories.heading')} variant="section" hint={t('categories.reorderHint')}>
         <SortableCategories scrollRef={scrollRef} onEdit={editCategory} />
         <Button variant="secondary" icon="add" label={t('categories.new')} onPress={() => editCategory()} />
       </Section>

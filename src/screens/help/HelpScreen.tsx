@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
-import { ScreenFrame } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { createHelpBot, type BundledHelpEntry } from '../../content/help';
 import { useLocale } from '../../hooks/useLocale';
 import { useScrollRef } from '../../hooks/useScrollRef';
 import type { ScreenProps } from '../../navigation/routes';
-import { contentColumn, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { SosButton } from '../sos/SosButton';
 import { Answer } from './Answer';
 import { BotBubble, QuestionBubble } from './Bubbles';
@@ -28,7 +28,6 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
   const bot = useMemo(() => createHelpBot(language), [language]);
   // Questions can be very personal, so the chat exists only while this screen is mounted.
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
-  const [isScrolled, setIsScrolled] = useState(false);
 
   function askQuestion(question: string): void {
     Keyboard.dismiss();
@@ -42,46 +41,36 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
   }
 
   return (
-    <ScreenFrame
+    <Screen
       title={t('help.title')}
       onBack={navigation.goBack}
       // No list of phrases recognizes every way to say that one is in distress.
       actions={<SosButton />}
-      isScrolled={isScrolled}
+      scrollRef={scrollRef}
       footer={<QuestionField onSubmit={askQuestion} />}
     >
-      <Animated.ScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-      >
-        <BotBubble>
-          <AppText>{t('help.greeting')}</AppText>
-        </BotBubble>
-        {exchanges.length === 0 && <ExampleQuestions onAsk={askQuestion} />}
-        {exchanges.map(({ question, entry }, index) => (
-          <View
-            key={index}
-            style={styles.exchange}
-            onLayout={(event) => index === exchanges.length - 1 && scrollToExchange(event.nativeEvent.layout.y)}
-          >
-            <QuestionBubble question={question} />
-            <Answer entry={entry} />
-          </View>
-        ))}
-        <View style={styles.topics}>
-          <TopicChips onAsk={askQuestion} />
+      <BotBubble>
+        <AppText>{t('help.greeting')}</AppText>
+      </BotBubble>
+      {exchanges.length === 0 && <ExampleQuestions onAsk={askQuestion} />}
+      {exchanges.map(({ question, entry }, index) => (
+        <View
+          key={index}
+          style={styles.exchange}
+          onLayout={(event) => index === exchanges.length - 1 && scrollToExchange(event.nativeEvent.layout.y)}
+        >
+          <QuestionBubble question={question} />
+          <Answer entry={entry} />
         </View>
-      </Animated.ScrollView>
-    </ScreenFrame>
+      ))}
+      <View style={styles.topics}>
+        <TopicChips onAsk={askQuestion} />
+      </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   exchange: { gap: spacing.md },
-  topics: { marginTop: 'auto', paddingTop: spacing.sm },
+  topics: { marginTop: 'auto', marginBottom: -spacing.xl, paddingTop: spacing.sm },
 });

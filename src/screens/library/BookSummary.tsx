@@ -73,7 +73,7 @@ export function BookSummary({ outline: { title, description, sections } }: { out
   return (
     <Card>
       <View style={styles.heading}>
-        <AppText variant="title" style={styles.title}>
+        <AppText variant={secondary === 'he' ? 'title' : 'cardTitle'} style={styles.title}>
           {title[secondary]}
         </AppText>
         {sections.length > 0 && (

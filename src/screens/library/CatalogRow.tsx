@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { CardSlice } from '../../components/CardSlice';
 import { Icon } from '../../components/Icon';
 import type { CatalogNode } from '../../domain/library/catalog';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CardSlice } from './CardSlice';
 import { TitleRow } from './TitleRow';
 import { useTextLanguages } from './useLibrary';
 

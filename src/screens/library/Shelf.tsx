@@ -48,7 +48,7 @@ function CoverTitles({ name, tint }: { name: Bilingual; tint: string }): ReactNo
 /** The books for self-reckoning, drawn as covers. It needs no catalog, so it shows at once. */
 export function Shelf(): ReactNode {
   const navigation = useAppNavigation();
-  const { categoryColors } = useTheme();
+  const { colors, categoryColors } = useTheme();
   const formatTitles = useFormatTitles();
   const fittingCount = useColumnCount(MIN_COVER_WIDTH);
   const columnCount = FULL_ROW_COUNTS.find((count) => count <= fittingCount) ?? 1;
@@ -61,8 +61,9 @@ export function Shelf(): ReactNode {
             key={bookTitle}
             aria-label={formatTitles(name)}
             onPress={() => navigation.navigate('Book', { bookTitle })}
-            style={[styles.cover, { backgroundColor: tint + COVER_ALPHA_HEX }]}
+            style={[styles.cover, { backgroundColor: colors.card }]}
           >
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: tint + COVER_ALPHA_HEX }]} />
             <View style={[styles.spine, { backgroundColor: tint }]} />
             <CoverTitles name={name} tint={tint} />
           </Touchable>

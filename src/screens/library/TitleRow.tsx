@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },

@@ -60,12 +60,7 @@ export function LockSettingsScreen({ navigation }: ScreenProps<'LockSettings'>):
         title={t('lock.settings.warningTitle')}
         message={t('lock.settings.warningMessage')}
       >
-        <Button
-          isCompact
-          variant="plain"
-          label={t('lock.settings.openBackup')}
-          onPress={() => navigation.navigate('Backup')}
-        />
+        <Button isCompact label={t('lock.settings.openBackup')} onPress={() => navigation.navigate('Backup')} />
       </Notice>
       <Notice icon="information-circle" message={t('lock.settings.notEncryption')} />
     </Screen>

@@ -72,14 +72,10 @@ function CategoryRow({ category, points, goals, maxPoints }: CategoryPoints & { 
 
 export function CategoryBreakdown({ rows }: { rows: CategoryPoints[] }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   if (rows.length === 0) return null;
   const maxPoints = Math.max(1, ...rows.map(({ points }) => points));
   return (
-    <Section variant="section" title={t('progress.byCategory')}>
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
-        {t('progress.byCategoryHint')}
-      </AppText>
+    <Section variant="section" title={t('progress.byCategory')} hint={t('progress.byCategoryHint')}>
       <ListCard>
         {rows.map((row) => (
           <CategoryRow key={row.category.id} {...row} maxPoints={maxPoints} />
@@ -90,7 +86,6 @@ export function CategoryBreakdown({ rows }: { rows: CategoryPoints[] }): ReactNo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hint: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   details: { flex: 1, gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             title={t('backup.erase.title')}
             titleColor="error"
-            leading={<IconTile icon="trash" color="pink" />}
+            leading={<IconTile icon="trash" color="error" />}
             onPress={() => navigate('DeleteData')}
           />
         </ListCard>

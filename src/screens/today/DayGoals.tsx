@@ -53,12 +53,8 @@ export function DayGoals({ date, isReadOnly = false, emptyState }: DayGoalsProps
       variant="section"
       title={category.name}
       leading={<Icon name={category.icon} tint={categoryColors[category.color]} />}
-      trailing={
-        <>
-          <FocusBadge categoryId={category.id} date={date} />
-          <DoneCount goals={visibleGoals.filter((goal) => goal.categoryId === category.id)} date={date} />
-        </>
-      }
+      badge={<FocusBadge categoryId={category.id} date={date} />}
+      trailing={<DoneCount goals={visibleGoals.filter((goal) => goal.categoryId === category.id)} date={date} />}
     >
       <Card style={styles.card}>
         {goals.map((goal) => (

@@ -14,9 +14,6 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   streak: SURFACES,
   error: [...SURFACES, 'errorContainer'],
   onAccent: ['accent', 'success', 'error'],
-  // The snackbar inverts the theme.
-  background: ['textPrimary'],
-  accentContainer: ['textPrimary'],
 };
 
 function parseColor(color) {

@@ -27,7 +27,7 @@ describe('AboutScreen', () => {
     const { press } = await openAbout();
     await press('Licenses');
 
-    await press(/^Figtree, OFL-1.1 · Copyright 2022/);
+    await press('Figtree, OFL-1.1');
 
     expect(screen.getByText(/^SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
   });

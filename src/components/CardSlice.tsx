@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius } from '../theme/metrics';
+import { createThemedStyles } from '../theme/ThemeContext';
 
 interface CardSliceProps extends PropsWithChildren {
   isFirst: boolean;

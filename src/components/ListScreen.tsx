@@ -1,11 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HeaderProps } from '../../components/Header';
-import { ScreenFrame } from '../../components/Screen';
-import { contentColumn, spacing } from '../../theme/metrics';
+import { contentColumn, spacing } from '../theme/metrics';
+import type { HeaderProps } from './Header';
+import { isUnderHeader, ScreenFrame } from './Screen';
 
-const COMPACT_HEADER_OFFSET = 24;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 type ListOptions<Item> = Pick<
@@ -47,9 +46,8 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        onScroll={({ nativeEvent }) => {
-          if (nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET !== isScrolled)
-            setScroll({ listKey, isScrolled: !isScrolled });
+        onScroll={(event) => {
+          if (isUnderHeader(event) !== isScrolled) setScroll({ listKey, isScrolled: !isScrolled });
         }}
       />
     </ScreenFrame>
@@ -57,6 +55,6 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
-  header: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: 10 },
+  header: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.md },
 });
