@@ -11,11 +11,7 @@ interface EntrySummary {
 }
 
 function sumPoints(entries: readonly DayEntry[]): number {
-  let points = 0;
-  for (const entry of entries) {
-    if (entry.done) points += entry.pointsAwarded;
-  }
-  return points;
+  return entries.reduce((sum, entry) => (entry.done ? sum + entry.pointsAwarded : sum), 0);
 }
 
 const summarizeMonth = memoizeByReference((partition: MonthPartition<DayEntry[]>): EntrySummary => {
