@@ -28,7 +28,6 @@ export function Section({
       <View style={styles.heading}>
         {leading}
         <View style={styles.titleLine}>
-          {' '}
           <AppText
             role="heading"
             variant={variant}
