@@ -8,7 +8,7 @@ export const backup = {
   },
   export: {
     title: 'Keep a copy',
-    message: 'One file holds your goals, days, notes, settings and saved books. Your PIN is never in it.',
+    message: 'One file holds your goals, days, reflections, settings and saved books. Your PIN is never in it.',
     notEncrypted: 'The file is not encrypted. Anyone who has it can read it, so keep it somewhere private.',
     button: 'Export backup',
     failed: "The backup couldn't be written. Free some space and try again.",
@@ -78,7 +78,7 @@ export const backup = {
     title: 'Delete all data',
     warningTitle: 'This cannot be undone',
     warning:
-      'Your goals, days, notes, achievements, saved books, reminders and PIN are removed from this phone. Only a backup file can bring the diary back.',
+      'Your goals, days, reflections, achievements, saved books, reminders and PIN are removed from this phone. Only a backup file can bring the diary back.',
     exportFirst: 'Export a backup first',
     word: 'DELETE',
     prompt: 'Type “{{word}}” to confirm',

@@ -34,7 +34,7 @@ export const library = {
     readMore: 'Read more',
     readLess: 'Show less',
     unlistedTitle: 'This book has no section list',
-    unlistedMessage: 'Dictionaries and books without text cannot be read here. You can look it up at sefaria.org.',
+    unlistedMessage: 'Dictionaries and books without text cannot be read here. You can look them up at sefaria.org.',
   },
   save: {
     start: 'Save for offline',

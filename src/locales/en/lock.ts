@@ -30,7 +30,7 @@ export const lock = {
     title: 'Forgot your PIN?',
     heading: "A PIN can't be recovered",
     message:
-      "The only way back in is to delete everything in Pinkas: goals, days, notes and saved books. This can't be undone. If you have a backup file, you can restore it afterwards.",
+      "The only way back in is to delete everything in Pinkas: goals, days, reflections and saved books. This can't be undone. If you have a backup file, you can restore it afterwards.",
   },
   missing: {
     title: 'The lock is off',

@@ -3,7 +3,7 @@ export const today = {
     morning: 'Good morning',
     afternoon: 'Good afternoon',
     evening: 'Good evening',
-    night: 'Good night',
+    night: 'Good evening',
   },
   pointsToday: 'today',
   pointsThatDay: 'that day',
