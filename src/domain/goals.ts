@@ -9,7 +9,7 @@ import {
   type DateKey,
   type Weekday,
 } from './dates';
-import { assertEditableDate, getFirstEditableDate } from './editWindow';
+import { assertEditableDate } from './editWindow';
 import { MAX_GOAL_COUNT } from './limits';
 import { parseValue } from './parseValue';
 import { getLiveRow, listLiveRows, replaceRow } from './rows';
@@ -27,9 +27,9 @@ function normalizeWeekdays(weekdays: readonly Weekday[]): Weekday[] {
   return selectedWeekdays.length === WEEKDAYS.length ? [] : selectedWeekdays;
 }
 
-/** A schedule change applies to the days that can still be edited. Older days keep the schedule that they had. */
+/** A schedule change applies from today. Earlier days keep the schedule that they had. */
 function archiveSchedule(goal: Goal, today: DateKey): Goal['pastSchedules'] {
-  const endDate = addDays(getFirstEditableDate(today), -1);
+  const endDate = addDays(today, -1);
   const previousEndDate = goal.pastSchedules.at(-1)?.endDate ?? addDays(getTimestampDate(goal.createdAt), -1);
   if (endDate <= previousEndDate) return goal.pastSchedules;
   return [...goal.pastSchedules, { endDate, weekdays: goal.weekdays, active: goal.active }];

@@ -18,7 +18,8 @@ export class NaiveJournal {
   }
 
   editGoal(goalIndex, fields) {
-    this.goals[goalIndex].versions.push({ fromDay: this.today - 3, ...fields });
+    const { createdDay, versions } = this.goals[goalIndex];
+    versions.push({ fromDay: createdDay === this.today ? -Infinity : this.today, ...fields });
   }
 
   deleteGoal(goalIndex) {
