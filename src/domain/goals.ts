@@ -35,10 +35,14 @@ function archiveSchedule(goal: Goal, today: DateKey): Goal['pastSchedules'] {
   return [...goal.pastSchedules, { endDate, weekdays: goal.weekdays, active: goal.active }];
 }
 
-export function addGoal(journal: Journal, fields: NewGoal, context: ChangeContext): Journal {
+function assertGoalCapacity(journal: Journal): void {
   if (listLiveRows(journal.goals).length >= MAX_GOAL_COUNT) {
     throw new RuleError('goalLimit', `goal count must be at most ${MAX_GOAL_COUNT}`);
   }
+}
+
+export function addGoal(journal: Journal, fields: NewGoal, context: ChangeContext): Journal {
+  assertGoalCapacity(journal);
   const goal = parseValue(goalSchema, {
     ...fields,
     id: context.createId(),
@@ -71,6 +75,14 @@ export function updateGoal(journal: Journal, goalId: string, fields: GoalFields,
 export function deleteGoal(journal: Journal, goalId: string, context: ChangeContext): Journal {
   const deletedGoal = { ...getLiveRow(journal.goals, goalId), deletedAt: toLocalTimestamp(context.now) };
   return { ...journal, goals: replaceRow(journal.goals, deletedGoal) };
+}
+
+/** Undoes the deletion of `goal`, and makes it active in `categoryId`. */
+export function restoreGoal(journal: Journal, goal: Goal, categoryId: string, context: ChangeContext): Journal {
+  assertGoalCapacity(journal);
+  const restoredGoal = { ...goal, deletedAt: null };
+  const restoredJournal = { ...journal, goals: replaceRow(journal.goals, restoredGoal) };
+  return updateGoal(restoredJournal, goal.id, { ...restoredGoal, categoryId, active: true }, context);
 }
 
 export function listGoalsCreatedAfter(goals: readonly Goal[], date: DateKey): Goal[] {

@@ -2,8 +2,8 @@ import { BUILT_IN_CATEGORIES, type BuiltInCategoryKey } from '../content/builtIn
 import type { LibraryGoal } from '../content/goalLibrary';
 import { addCategory, describeBuiltInCategory, findCategoryByName } from './categories';
 import type { ChangeContext } from './changeContext';
-import { WEEKDAYS } from './dates';
-import { addGoal } from './goals';
+import { toDateKey, WEEKDAYS } from './dates';
+import { addGoal, restoreGoal } from './goals';
 import { listLiveRows } from './rows';
 import type { Category, Goal, Journal } from './schema';
 
@@ -35,6 +35,10 @@ function addLibraryGoal(currentJournal: Journal, libraryGoal: LibraryGoal, conte
   const { journal, categoryId } = existingCategory
     ? { journal: currentJournal, categoryId: existingCategory.id }
     : addCategory(currentJournal, describeBuiltInCategory(categoryName, language), context);
+  // A goal that was deleted today can still show with its tick, and a new row would list it twice.
+  const today = toDateKey(context.now);
+  const deletedGoal = journal.goals.find((goal) => goal.libraryKey === libraryKey && goal.deletedAt?.startsWith(today));
+  if (deletedGoal) return restoreGoal(journal, deletedGoal, categoryId, context);
   return addGoal(journal, { libraryKey, title: title[language], categoryId, points, weekdays, active: true }, context);
 }
 

@@ -62,10 +62,18 @@ describe('addLibraryGoals', () => {
     expect(addPrayerGoals(editedJournal)).toBe(editedJournal);
   });
 
-  it('adds a deleted goal again', () => {
+  it('restores a goal that was deleted today', () => {
     const journal = addPrayerGoals();
 
     const { goals } = addPrayerGoals(deleteGoal(journal, journal.goals[0].id, context));
+
+    expect(goals).toEqual(journal.goals);
+  });
+
+  it('adds a goal that was deleted on an earlier day again', () => {
+    const journal = addLibraryGoals(createEmptyJournal(), PRAYER_GOALS, createContext('2027-01-01'));
+
+    const { goals } = addPrayerGoals(deleteGoal(journal, journal.goals[0].id, createContext('2027-01-10')));
 
     expect(listLiveRows(goals)).toHaveLength(PRAYER_GOALS.length);
   });
