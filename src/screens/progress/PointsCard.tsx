@@ -12,11 +12,11 @@ import { PointsChart } from './PointsChart';
 
 /** Returns the words that follow the number of points. */
 function describeTrend(t: TFunction, { points, previousPoints }: PointsTrend): string {
-  const unit = t('progress.chart.unit', { count: points });
-  if (previousPoints === 0) return unit;
-  if (points === previousPoints) return t('progress.chart.same', { unit });
+  const pointsLabel = t('progress.chart.unit', { count: points });
+  if (previousPoints === 0) return pointsLabel;
+  if (points === previousPoints) return t('progress.chart.same', { pointsLabel });
   const difference = Math.abs(points - previousPoints);
-  return t(points > previousPoints ? 'progress.chart.more' : 'progress.chart.fewer', { unit, difference });
+  return t(points > previousPoints ? 'progress.chart.more' : 'progress.chart.fewer', { pointsLabel, difference });
 }
 
 export function PointsCard({ trend }: { trend: PointsTrend }): ReactNode {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createSampleHistory } from '../../../../dev/scenarios/histories';
 import { renderApp } from '../../../../test/renderApp';
 
 const getChart = () => screen.getByRole('adjustable');
@@ -15,6 +16,15 @@ async function touchLeftEdge() {
 }
 
 describe('ProgressScreen', () => {
+  it('groups the thousands of the comparison with the previous 30 days', async () => {
+    const isDone = (_goalIndex, daysAgo) => daysAgo <= 30 || null;
+    const { press } = await renderApp({ scenario: { ...createSampleHistory(), isDone } });
+
+    await press('Progress', 'tab');
+
+    expect(screen.getByText('points, 2,465 more than the 30 days before')).toBeOnTheScreen();
+  });
+
   it('shows a new user an empty state in place of the chart', async () => {
     await openProgress({ scenario: 'no-goals' });
     expect(screen.getByText('Your path starts here')).toBeOnTheScreen();
