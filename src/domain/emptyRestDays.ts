@@ -3,13 +3,16 @@ import { getFirstEditableDate, listEditableDates } from './editWindow';
 import { getDayProgress } from './goalVisibility';
 import { isRestDay } from './hebrewCalendar';
 import type { Journal } from './schema';
+import { getStreaks } from './streaks';
 
 export type EditDeadline = 'today' | 'tomorrow' | 'afterTomorrow';
 
+function isUndismissedRestDay({ settings: { region, dismissedRestDate } }: Journal, date: DateKey): boolean {
+  return (dismissedRestDate === null || date > dismissedRestDate) && isRestDay(date, region);
+}
+
 function isEmptyRestDay(journal: Journal, date: DateKey): boolean {
-  const { region, dismissedRestDate } = journal.settings;
-  if (dismissedRestDate !== null && date <= dismissedRestDate) return false;
-  if (!isRestDay(date, region)) return false;
+  if (!isUndismissedRestDay(journal, date)) return false;
   const { doneCount, goalCount } = getDayProgress(journal, date);
   return doneCount === 0 && goalCount > 0;
 }
@@ -20,6 +23,17 @@ function isEmptyRestDay(journal: Journal, date: DateKey): boolean {
  */
 export function listEmptyRestDates(journal: Journal, today: DateKey): DateKey[] {
   return listEditableDates(today).filter((date) => date < today && isEmptyRestDay(journal, date));
+}
+
+/** Returns the latest rest day in the window that had no goals, when skipping rest days would lengthen the streak. */
+export function findStreakEndingRestDate(journal: Journal, today: DateKey): DateKey | undefined {
+  if (journal.settings.skipRestDaysInStreak) return undefined;
+  const restDate = listEditableDates(today).findLast(
+    (date) => date < today && isUndismissedRestDay(journal, date) && getDayProgress(journal, date).goalCount === 0,
+  );
+  if (restDate === undefined) return undefined;
+  const skippingJournal = { ...journal, settings: { ...journal.settings, skipRestDaysInStreak: true } };
+  return getStreaks(skippingJournal, today).current > getStreaks(journal, today).current ? restDate : undefined;
 }
 
 /** Returns the day that left the edit window last midnight, when it is an empty rest day. */

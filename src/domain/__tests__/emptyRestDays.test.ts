@@ -1,5 +1,5 @@
 import { createEmptyJournal, withGoal, withTicks } from '../../../test/journalBuilders';
-import { findClosedRestDate, getEditDeadline, listEmptyRestDates } from '../emptyRestDays';
+import { findClosedRestDate, findStreakEndingRestDate, getEditDeadline, listEmptyRestDates } from '../emptyRestDays';
 
 // Pesach begins on Thursday. Friday is Yom Tov only in the Diaspora.
 const [THURSDAY, FRIDAY, SHABBAT, SUNDAY, MONDAY] = [22, 23, 24, 25, 26].map((day) => `2027-04-${day}`);
@@ -30,6 +30,22 @@ describe('listEmptyRestDates', () => {
 
   it('omits the days up to the dismissed one', () => {
     expect(listEmptyRestDates(createJournal({ dismissedRestDate: FRIDAY }), SUNDAY)).toEqual([SHABBAT]);
+  });
+});
+
+describe('findStreakEndingRestDate', () => {
+  const createFridayJournal = (settings?) => createJournal(settings, { weekdays: [5] });
+
+  it('finds a rest day without goals that follows a done day', () => {
+    expect(findStreakEndingRestDate(withTicks(createFridayJournal(), [FRIDAY]), SUNDAY)).toBe(SHABBAT);
+  });
+
+  it('finds nothing when there was no streak', () => {
+    expect(findStreakEndingRestDate(createFridayJournal(), SUNDAY)).toBeUndefined();
+  });
+
+  it.each([{ skipRestDaysInStreak: true }, { dismissedRestDate: SHABBAT }])('finds nothing with %j', (settings) => {
+    expect(findStreakEndingRestDate(withTicks(createFridayJournal(settings), [FRIDAY]), SUNDAY)).toBeUndefined();
   });
 });
 

@@ -88,4 +88,5 @@ export const diary = {
     streakMessage:
       'With this on, a Shabbat or Yom Tov with nothing ticked neither adds to your streak nor breaks it. You can change it in Settings.',
   },
+  restDayBrokeStreak: "A rest day without goals ended your streak. It doesn't have to.",
 };

@@ -47,4 +47,9 @@ export const today = {
   },
   strip: 'Days you can correct',
   shareDay: 'Share the day',
+  inactive: {
+    title: 'All your goals are paused',
+    message: 'Turn one on again whenever you are ready.',
+    open: 'Show inactive goals',
+  },
 };

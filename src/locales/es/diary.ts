@@ -94,4 +94,5 @@ export const diary: Translation<'es'>['diary'] = {
     streakMessage:
       'Si lo activas, un Shabat o Yom Tov sin marcas no suma a tu racha ni la corta. Puedes cambiarlo en Ajustes.',
   },
+  restDayBrokeStreak: 'Un día de descanso sin metas cortó tu racha. No tiene por qué.',
 };

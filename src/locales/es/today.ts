@@ -52,4 +52,9 @@ export const today: Translation<'es'>['today'] = {
   },
   strip: 'Días que puedes corregir',
   shareDay: 'Compartir el día',
+  inactive: {
+    title: 'Todas tus metas están en pausa',
+    message: 'Reactiva una cuando quieras.',
+    open: 'Ver las metas inactivas',
+  },
 };

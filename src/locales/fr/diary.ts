@@ -95,4 +95,5 @@ export const diary: Translation<'fr'>['diary'] = {
     streakMessage:
       'Avec cette option, un Chabbat ou un Yom Tov sans rien de coché n’allonge pas votre série et ne l’interrompt pas. Vous pouvez la modifier dans les réglages.',
   },
+  restDayBrokeStreak: 'Un jour de repos sans objectif a interrompu votre série. Ce n’est pas une fatalité.',
 };

@@ -52,4 +52,9 @@ export const today: Translation<'fr'>['today'] = {
   },
   strip: 'Jours modifiables',
   shareDay: 'Partager la journée',
+  inactive: {
+    title: 'Tous vos objectifs sont en pause',
+    message: 'Réactivez-en un quand vous le souhaitez.',
+    open: 'Voir les objectifs inactifs',
+  },
 };

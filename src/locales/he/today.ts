@@ -52,4 +52,9 @@ export const today: Translation<'he'>['today'] = {
   },
   strip: 'ימים שאפשר לתקן',
   shareDay: 'שיתוף היום',
+  inactive: {
+    title: 'כל היעדים בהשהיה',
+    message: 'אפשר להפעיל יעד מחדש בכל רגע שמתאים.',
+    open: 'הצגת היעדים הלא פעילים',
+  },
 };

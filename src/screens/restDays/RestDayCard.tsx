@@ -9,7 +9,12 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/overlays/Sheet';
 import { getWeekday, type DateKey } from '../../domain/dates';
-import { findClosedRestDate, getEditDeadline, listEmptyRestDates } from '../../domain/emptyRestDays';
+import {
+  findClosedRestDate,
+  findStreakEndingRestDate,
+  getEditDeadline,
+  listEmptyRestDates,
+} from '../../domain/emptyRestDays';
 import { isYomTov } from '../../domain/hebrewCalendar';
 import { useJournal, useSetting } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
@@ -59,7 +64,10 @@ function StreakSettingButton(): ReactNode {
   );
 }
 
-/** Offers to fill in the empty days of a Shabbat or Yom Tov while they are in the edit window. */
+/**
+ * Offers to fill in the empty days of a Shabbat or Yom Tov while they are in the edit window. When it had no goals
+ * to fill in and ended a streak, offers only the streak setting.
+ */
 export function RestDayCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -68,32 +76,43 @@ export function RestDayCard(): ReactNode {
   const region = useSetting('region');
   const dates = useJournal((journal) => listEmptyRestDates(journal, today));
   const [oldestDate, ...nextDates] = dates;
-  if (oldestDate === undefined) return null;
+  const streakEndingDate = useJournal((journal) => findStreakEndingRestDate(journal, today));
+  const latestDate = dates.at(-1) ?? streakEndingDate;
+  if (latestDate === undefined) return null;
+  const hasYomTov = [...dates, latestDate].some((date) => isYomTov(date, region));
 
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Icon name="wine" size={18} color="pointsText" />
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
-          {t(`diary.restDays.title.${dates.some((date) => isYomTov(date, region)) ? 'yomTov' : 'shabbat'}`)}
+          {t(`diary.restDays.title.${hasYomTov ? 'yomTov' : 'shabbat'}`)}
         </AppText>
         <View style={styles.dismiss}>
           <IconButton
             icon="close"
             variant="plain"
             label={t('common.notNow')}
-            onPress={() => updateSettings({ dismissedRestDate: nextDates.at(-1) ?? oldestDate })}
+            onPress={() => updateSettings({ dismissedRestDate: latestDate })}
           />
         </View>
       </View>
-      <DeadlineMessage oldestDate={oldestDate} />
+      {oldestDate ? (
+        <DeadlineMessage oldestDate={oldestDate} />
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {t('diary.restDayBrokeStreak')}
+        </AppText>
+      )}
       <View style={styles.buttons}>
-        <Button
-          isCompact
-          label={t('diary.restDays.fillIn', { count: dates.length })}
-          onPress={() => navigation.navigate('PastDay', { date: oldestDate, nextDates })}
-          style={styles.button}
-        />
+        {oldestDate && (
+          <Button
+            isCompact
+            label={t('diary.restDays.fillIn', { count: dates.length })}
+            onPress={() => navigation.navigate('PastDay', { date: oldestDate, nextDates })}
+            style={styles.button}
+          />
+        )}
         <StreakSettingButton />
       </View>
     </Card>

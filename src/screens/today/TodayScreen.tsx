@@ -22,7 +22,7 @@ import { AddGoalButton, BrowseLibraryButton } from './AddGoalButtons';
 import { DayGoals } from './DayGoals';
 import { DayStrip } from './DayStrip';
 import { DaySummary } from './DaySummary';
-import { NoGoalsState, NothingPlannedState } from './EmptyDayStates';
+import { AllGoalsInactiveState, NoGoalsState, NothingPlannedState } from './EmptyDayStates';
 
 function CompactTitle(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +37,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const dayPart = useDayPart();
   const hasGoals = useJournal((journal) => listLiveRows(journal.goals).length > 0);
+  const hasActiveGoals = useJournal((journal) => listLiveRows(journal.goals).some((goal) => goal.active));
   const scrollRef = useScrollRef();
   useScrollToTop(scrollRef);
 
@@ -62,7 +63,10 @@ export function TodayScreen(): ReactNode {
       <DaySummary date={today} />
       <RestDayCard />
       {hasGoals && <FocusCard />}
-      <DayGoals date={today} emptyState={hasGoals && <NothingPlannedState />} />
+      <DayGoals
+        date={today}
+        emptyState={hasGoals && (hasActiveGoals ? <NothingPlannedState /> : <AllGoalsInactiveState />)}
+      />
       {!hasGoals && <NoGoalsState />}
       {!hasGoals && <FocusCard />}
       <DayStrip selectedDate={today} onSelect={(date) => navigation.navigate('PastDay', { date })} />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveGoal } from '../../../../test/createTestDevice';
 import { renderApp } from '../../../../test/renderApp';
 
 const SATURDAY_NIGHT = '2027-04-24T22:00:00';
@@ -18,6 +19,20 @@ function renderAfterPesach(now, region = 'diaspora') {
 }
 
 describe('RestDayCard', () => {
+  it('offers the streak setting when a Shabbat without goals has ended the streak', async () => {
+    const { press } = await renderApp({
+      now: '2027-01-08T12:00:00',
+      prepare: (stores, device) => {
+        stores.goals.toggleGoal('2027-01-08', saveGoal(stores, { weekdays: [0, 1, 2, 3, 4, 5] }).id);
+        device.setTime('2027-01-10T09:00:00');
+      },
+    });
+
+    await press('Continue');
+
+    expect(screen.getByRole('button', { name: 'Keep my streak' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['diaspora', SATURDAY_NIGHT, 'Fill in 2 days', 'Thursday can be filled in until the end of tomorrow.'],
     ['diaspora', SUNDAY, 'Fill in 3 days', 'Thursday can be filled in until midnight tonight.'],

@@ -17,6 +17,14 @@ describe('TodayScreen', () => {
     expect(screen.getByRole('button', { name: 'Browse library' })).toBeOnTheScreen();
   });
 
+  it('says so when every goal is inactive', async () => {
+    const { press } = await renderApp({ prepare: (stores) => saveGoal(stores, { active: false }) });
+
+    await press('Continue');
+
+    expect(screen.getByText('All your goals are paused')).toBeOnTheScreen();
+  });
+
   it('adds the points of a ticked goal to the day', async () => {
     const { press } = await renderApp({ scenario: 'sample' });
 
