@@ -140,7 +140,12 @@ export const HELP_ENTRIES = [
   },
   {
     id: 'reminders',
-    keywords: ['reminder', 'reminder + prayer|add|edit|turnOn|turnOff|delete|time', 'prayer + time'],
+    keywords: [
+      'reminder',
+      'reminder + prayer|add|edit|turnOn|turnOff|delete|time',
+      'prayer + time',
+      'reminder + catchUp|tick',
+    ],
     destination: 'settings',
   },
   {
