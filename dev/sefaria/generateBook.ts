@@ -22,7 +22,7 @@ export function generateBook(
     return [index + 1, Array<FakeSegment>(segmentsPerChapter).fill(segment)];
   });
   return {
-    title: { en: title, he: 'ספר גדול לדוגמה' },
+    title: { en: title, he: `ספר לדוגמה ${chapterCount}` },
     categories: [{ en: 'Reference', he: 'מילונים וספרי יעץ' }],
     description: { en: 'Generated text for trying a large download.', he: 'טקסט שנוצר לבדיקה של הורדה גדולה.' },
     parts: [{ content: Object.fromEntries(chapters) }],
@@ -34,4 +34,11 @@ export const LARGE_BOOK = generateBook('Large Sample', {
   chapterCount: 320,
   segmentsPerChapter: 64,
   getSegmentBytes: () => 1280,
+});
+
+/** Each chapter has the length of Psalms 119. */
+export const LONG_CHAPTER_BOOK = generateBook('Long Chapter', {
+  chapterCount: 2,
+  segmentsPerChapter: 176,
+  getSegmentBytes: () => 200,
 });
