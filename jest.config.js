@@ -41,6 +41,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a file also transforms and loads React Native.
   testTimeout: 120_000,
+  // A worker that has loaded React Native can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...sharedConfig,
