@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 
@@ -7,20 +7,18 @@ interface ProgressBarProps {
   /** In [0, 1]. */
   ratio: number;
   tint?: string;
+  thickness?: number;
 }
 
 /** Decorative: the text beside it states the value. */
-export function ProgressBar({ ratio, tint }: ProgressBarProps): ReactNode {
+export function ProgressBar({ ratio, tint, thickness = 8 }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
+  const barStyle = { height: thickness, minWidth: thickness, borderRadius: radius.pill };
   return (
-    <View style={[styles.bar, { backgroundColor: colors.divider }]}>
+    <View style={[barStyle, { backgroundColor: colors.divider }]}>
       {ratio > 0 && (
-        <View style={[styles.bar, { width: `${Math.min(ratio, 1) * 100}%`, backgroundColor: tint ?? colors.accent }]} />
+        <View style={[barStyle, { width: `${Math.min(ratio, 1) * 100}%`, backgroundColor: tint ?? colors.accent }]} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 8, minWidth: 8, borderRadius: radius.pill },
-});

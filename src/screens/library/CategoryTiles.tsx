@@ -13,6 +13,7 @@ import { TileGrid, useColumnCount } from './TileGrid';
 import { useFormatTitles, useTextLanguages } from './useLibrary';
 
 const MIN_TILE_WIDTH = 140;
+const MAX_COLUMN_COUNT = 3;
 const TILE_COLORS: readonly CategoryColor[] = ['teal', 'blue', 'orange', 'green', 'pink', 'purple', 'gold'];
 
 export function CategoryTiles({ categories }: { categories: readonly CatalogNode[] }): ReactNode {
@@ -20,8 +21,9 @@ export function CategoryTiles({ categories }: { categories: readonly CatalogNode
   const { categoryColors } = useTheme();
   const { primary } = useTextLanguages();
   const formatTitles = useFormatTitles();
+  const columnCount = Math.min(useColumnCount(MIN_TILE_WIDTH), MAX_COLUMN_COUNT);
   return (
-    <TileGrid columnCount={useColumnCount(MIN_TILE_WIDTH)}>
+    <TileGrid columnCount={columnCount}>
       {categories.map(({ title }, index) => (
         <Touchable
           key={title.en}

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   spine: { width: 6 },
   titles: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   reversed: { flexDirection: 'column-reverse' },
-  hebrewTitle: { minHeight: 48, justifyContent: 'center' },
+  hebrewTitle: { minHeight: 52, justifyContent: 'center' },
   englishTitle: { minHeight: 36, justifyContent: 'center' },
   rule: { width: 20, height: 1, alignSelf: 'center' },
 });

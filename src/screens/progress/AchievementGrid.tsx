@@ -37,7 +37,7 @@ function AchievementTile({ status }: { status: AchievementStatus }): ReactNode {
       </AppText>
       {isLocked && status.value > 0 && (
         <View style={styles.progress}>
-          <ProgressBar ratio={status.value / target} />
+          <ProgressBar ratio={status.value / target} thickness={4} />
         </View>
       )}
     </Touchable>
