@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { defineConfig, type Project } from '@playwright/test';
-import type { AppOptions } from './e2e/fixtures';
+import type { AppOptions } from './e2e/AppDriver';
 
 const port = process.env.E2E_PORT ?? '8090';
 const PHONE = { width: 390, height: 844 };

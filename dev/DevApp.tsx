@@ -15,7 +15,7 @@ import { seedScenario, seedLanguage, type ScenarioName } from './scenarios/seedS
 
 const isBrowser = Platform.OS === 'web';
 const controls = createDevControls();
-const baseServices = isBrowser ? createBrowserServices(controls) : createDeviceServices();
+const baseServices = isBrowser ? createBrowserServices() : createDeviceServices();
 const services = applyDevControls(baseServices, controls);
 if (isBrowser) reportFontScale();
 

@@ -1,12 +1,19 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Language } from '../src/domain/language';
 import { getI18n } from '../src/locales/i18n';
-import type { AppOptions } from './fixtures';
 import { checkAccessibility, saveScreenshot } from './inspectScreen';
 
 /** Monday, 3 Shevat 5787, in the evening in New York. */
 const DEFAULT_NOW = '2027-01-11T19:30:00-05:00';
 const LONG_PRESS_MS = 800;
 const SETTLE_MS = 800;
+
+export interface AppOptions {
+  language: Language;
+  textScale: number;
+  /** Where `app.inspect` saves screenshots. Without it, `app.inspect` runs the accessibility checks. */
+  screenshotDirectory: string | undefined;
+}
 
 /** Drives the browser preview by touch, through roles and accessible names. */
 export class AppDriver {

@@ -1,13 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import type { Language } from '../src/domain/language';
-import { AppDriver } from './AppDriver';
-
-export interface AppOptions {
-  language: Language;
-  textScale: number;
-  /** Where `app.inspect` saves screenshots. Without it, `app.inspect` runs the accessibility checks. */
-  screenshotDirectory: string | undefined;
-}
+import { AppDriver, type AppOptions } from './AppDriver';
 
 export const test = base.extend<AppOptions & { app: AppDriver }>({
   language: ['en', { option: true }],

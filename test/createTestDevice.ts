@@ -12,7 +12,7 @@ export const TODAY = '2027-01-11';
 /** A phone with fake services. Its storage outlives each launch, so a second `launch` is a restart. */
 export function createTestDevice({ now = DEFAULT_NOW, languageTags = ['en-US'], timeZone = 'America/New_York' } = {}) {
   const controls = createDevControls();
-  const fakes = createFakeServices(nodeCrypto, controls);
+  const fakes = createFakeServices(nodeCrypto);
   fakes.deviceLocale.getLanguageTags = () => languageTags;
   fakes.clock.getTimeZone = () => timeZone;
   const services = applyDevControls(fakes, controls);

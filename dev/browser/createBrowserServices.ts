@@ -5,7 +5,6 @@ import { deviceCrypto } from '../../src/services/device/crypto';
 import { deviceLocale } from '../../src/services/device/deviceLocale';
 import { deviceHttp } from '../../src/services/device/http';
 import type { Services } from '../../src/services/services';
-import type { DevControls } from '../controls/devControls';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { enforceAndroidValueLimit, toSecureStorage } from '../fakes/fakeStorage';
 import { browserFiles } from './browserFiles';
@@ -14,9 +13,9 @@ import { browserViewCapture } from './browserViewCapture';
 import { createIndexedDbStorage } from './indexedDbStorage';
 
 /** Uses the device adapters that also work in a browser, and stand-ins for the rest. */
-export function createBrowserServices(controls: DevControls): Services {
+export function createBrowserServices(): Services {
   return {
-    ...createFakeServices(deviceCrypto, controls),
+    ...createFakeServices(deviceCrypto),
     appState: deviceAppState,
     clock: deviceClock,
     connectivity: deviceConnectivity,

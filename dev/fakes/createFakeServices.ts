@@ -1,7 +1,6 @@
 import type { Crypto } from '../../src/services/crypto';
 import type { Services } from '../../src/services/services';
 import type { Unsubscribe } from '../../src/services/subscriptions';
-import type { DevControls } from '../controls/devControls';
 import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
@@ -20,7 +19,7 @@ function subscribeToNothing(): Unsubscribe {
 }
 
 /** In-memory services that run anywhere. Their events come from `applyDevControls`. */
-export function createFakeServices(crypto: Crypto, _controls: DevControls): FakeServices {
+export function createFakeServices(crypto: Crypto): FakeServices {
   return {
     appState: { subscribe: subscribeToNothing },
     biometrics: createFakeBiometrics(null, true),

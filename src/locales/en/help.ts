@@ -5,7 +5,6 @@ export const help = {
   placeholder: 'Type a question',
   send: 'Send',
   open: 'Open {{screen}}',
-  sos: 'SOS',
   examplesHeading: 'For example',
   examples: {
     overview: 'Where do I start?',

@@ -7,7 +7,6 @@ export const help: Translation<'es'>['help'] = {
   placeholder: 'Escribe una pregunta',
   send: 'Enviar',
   open: 'Abrir {{screen}}',
-  sos: 'SOS',
   examplesHeading: 'Por ejemplo',
   examples: {
     overview: '¿Por dónde empiezo?',

@@ -7,7 +7,6 @@ export const help: Translation<'fr'>['help'] = {
   placeholder: 'Posez une question',
   send: 'Envoyer',
   open: 'Ouvrir « {{screen}} »',
-  sos: 'SOS',
   examplesHeading: 'Par exemple',
   examples: {
     overview: 'Par où commencer ?',

@@ -7,7 +7,6 @@ export const help: Translation<'he'>['help'] = {
   placeholder: 'הקלדת שאלה',
   send: 'שליחה',
   open: 'מעבר אל {{screen}}',
-  sos: 'SOS',
   examplesHeading: 'למשל',
   examples: {
     overview: 'מאיפה מתחילים?',

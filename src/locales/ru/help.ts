@@ -7,7 +7,6 @@ export const help: Translation<'ru'>['help'] = {
   placeholder: 'Введите вопрос',
   send: 'Отправить',
   open: 'Открыть «{{screen}}»',
-  sos: 'SOS',
   examplesHeading: 'Например',
   examples: {
     overview: 'С чего начать?',
