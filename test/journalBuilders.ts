@@ -1,6 +1,6 @@
-import { toggleGoal } from '../src/domain/entries';
-import { addGoal } from '../src/domain/goals';
-import { createInitialJournal } from '../src/domain/initialJournal';
+import { toggleGoal } from '../src/domain/days/entries';
+import { addGoal } from '../src/domain/goals/goals';
+import { createInitialJournal } from '../src/domain/journal/initialJournal';
 
 let nextId = 0;
 

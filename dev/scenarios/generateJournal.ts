@@ -1,14 +1,14 @@
 import type { LibraryGoal } from '../../src/content/goalLibrary';
-import { unlockAchievements } from '../../src/domain/achievements';
-import { addCategory, describeBuiltInCategory } from '../../src/domain/categories';
-import type { ChangeContext } from '../../src/domain/changeContext';
-import { addDays, getWeekday, listDates, toDateKey, toLocalNoon, type DateKey } from '../../src/domain/dates';
-import { createDayTable, getDayValue, setDayValue } from '../../src/domain/dayTable';
-import { addGoal } from '../../src/domain/goals';
-import { isGoalScheduled } from '../../src/domain/goalVisibility';
-import { getHebrewMonth, toHebrewDate } from '../../src/domain/hebrewCalendar';
-import { reconcileJournal } from '../../src/domain/reconcileJournal';
-import type { Achievement, DayEntry, Journal, MonthlyFocus } from '../../src/domain/schema';
+import { unlockAchievements } from '../../src/domain/progress/achievements';
+import { addCategory, describeBuiltInCategory } from '../../src/domain/goals/categories';
+import type { ChangeContext } from '../../src/domain/journal/changeContext';
+import { addDays, getWeekday, listDates, toDateKey, toLocalNoon, type DateKey } from '../../src/domain/calendar/dates';
+import { createDayTable, getDayValue, setDayValue } from '../../src/domain/journal/dayTable';
+import { addGoal } from '../../src/domain/goals/goals';
+import { isGoalScheduled } from '../../src/domain/goals/goalVisibility';
+import { getHebrewMonth, toHebrewDate } from '../../src/domain/calendar/hebrewCalendar';
+import { reconcileJournal } from '../../src/domain/journal/reconcileJournal';
+import type { Achievement, DayEntry, Journal, MonthlyFocus } from '../../src/domain/journal/schema';
 import { SAMPLE_DAY_NOTES, SAMPLE_FOCUS_NOTE } from './sampleText';
 
 const TICK_INTERVAL_MS = 1001;

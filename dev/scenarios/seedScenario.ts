@@ -1,6 +1,6 @@
 import type { Language } from '../../src/domain/language';
-import { localizeJournal } from '../../src/domain/localizeJournal';
-import type { Journal } from '../../src/domain/schema';
+import { localizeJournal } from '../../src/domain/journal/localizeJournal';
+import type { Journal } from '../../src/domain/journal/schema';
 import type { Services } from '../../src/services/services';
 import { createStores } from '../../src/stores/createStores';
 import { generateJournal, type HistoryOptions } from './generateJournal';

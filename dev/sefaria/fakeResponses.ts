@@ -1,5 +1,5 @@
 // Builds response bodies in the shapes of Sefaria's API.
-import { toHebrewNumeral } from '../../src/domain/hebrewCalendar';
+import { toHebrewNumeral } from '../../src/domain/calendar/hebrewCalendar';
 import type { Bilingual } from '../../src/domain/library/savedBookSchema';
 import type { FakeBook, FakePart, FakeSegment } from './fakeBook';
 

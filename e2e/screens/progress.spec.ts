@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { listDates } from '../../src/domain/dates';
+import { listDates } from '../../src/domain/calendar/dates';
 import { chooseFile, openSettingsRow } from '../backupSteps';
 import { test } from '../fixtures';
 

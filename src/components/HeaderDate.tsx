@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getMainOccasion } from '../domain/occasions';
+import { getMainOccasion } from '../domain/calendar/occasions';
 import { useSetting } from '../hooks/useJournal';
 import { useLocale } from '../hooks/useLocale';
 import { useToday } from '../hooks/useToday';

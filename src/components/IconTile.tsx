@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CategoryColor } from '../domain/categoryStyle';
+import type { CategoryColor } from '../domain/goals/categoryStyle';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Icon, type IconName } from './Icon';

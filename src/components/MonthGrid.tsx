@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getWeekday, WEEKDAYS, type DateKey } from '../domain/dates';
-import { getFirstDateOfMonth, listDatesOfMonth, type HebrewMonth } from '../domain/hebrewCalendar';
+import { getWeekday, WEEKDAYS, type DateKey } from '../domain/calendar/dates';
+import { getFirstDateOfMonth, listDatesOfMonth, type HebrewMonth } from '../domain/calendar/hebrewCalendar';
 import { useLocale } from '../hooks/useLocale';
 import { spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Occasion } from '../domain/occasions';
+import type { Occasion } from '../domain/calendar/occasions';
 import { Icon, type IconName } from './Icon';
 
 const ICONS: Record<Occasion['kind'], IconName> = {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { WEEKDAYS } from '../domain/dates';
+import { WEEKDAYS } from '../domain/calendar/dates';
 import { MIN_TOUCH_SIZE, SCREEN_GUTTER, spacing } from '../theme/metrics';
 import { Card } from './Card';
 

@@ -1,4 +1,4 @@
-import type { CategoryColor, CategoryIcon } from '../domain/categoryStyle';
+import type { CategoryColor, CategoryIcon } from '../domain/goals/categoryStyle';
 import type { LocalizedText } from '../domain/language';
 
 export interface BuiltInCategory {

@@ -1,4 +1,4 @@
-import type { Weekday } from '../domain/dates';
+import type { Weekday } from '../domain/calendar/dates';
 import type { LocalizedText } from '../domain/language';
 import type { BuiltInCategoryKey } from './builtInCategories';
 import goalPackages from './goalPackages.json';

@@ -1,4 +1,4 @@
-import { toDayNumber, type DateKey } from '../domain/dates';
+import { toDayNumber, type DateKey } from '../domain/calendar/dates';
 import type { Language, LocalizedText } from '../domain/language';
 import reflectionPrompts from './reflectionPrompts.json';
 

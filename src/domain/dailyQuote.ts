@@ -1,5 +1,5 @@
 import { DAILY_QUOTES, type Quote } from '../content/quoteLibrary';
-import { countDaysBetween, type DateKey } from './dates';
+import { countDaysBetween, type DateKey } from './calendar/dates';
 
 /** Picks by the day of the civil year, so the last quote appears only in leap years. */
 export function getDailyQuote(date: DateKey): Quote {

@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { groupGoalsByCategory, type CategorySection } from '../domain/goalVisibility';
+import { groupGoalsByCategory, type CategorySection } from '../domain/goals/goalVisibility';
 
 /** More rows than a tablet shows at once. */
 const INITIAL_GOAL_COUNT = 20;

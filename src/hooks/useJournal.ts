@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Journal, Settings } from '../domain/schema';
+import type { Journal, Settings } from '../domain/journal/schema';
 import { useStores } from './useStores';
 
 /**

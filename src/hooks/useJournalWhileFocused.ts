@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { Journal } from '../domain/schema';
+import type { Journal } from '../domain/journal/schema';
 import { useStores } from './useStores';
 
 /** A tab stays mounted behind the others. This holds its journal until it returns, so a tick does not render it. */

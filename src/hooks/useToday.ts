@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { DateKey, DayPart } from '../domain/dates';
+import type { DateKey, DayPart } from '../domain/calendar/dates';
 import { useStores } from './useStores';
 
 export function useToday(): DateKey {

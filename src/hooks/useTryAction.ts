@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_CATEGORY_COUNT, MAX_GOAL_COUNT } from '../domain/limits';
-import { RuleError } from '../domain/RuleError';
+import { MAX_CATEGORY_COUNT, MAX_GOAL_COUNT } from '../domain/journal/limits';
+import { RuleError } from '../domain/journal/RuleError';
 import { useOverlays } from './useOverlays';
 
 /** Returns a function that runs a store action and tells whether it succeeded. A RuleError becomes a snackbar. */

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Occasion } from '../domain/occasions';
+import type { Occasion } from '../domain/calendar/occasions';
 import type { Formatters } from './formatters';
 
 /** The `short` form omits the word "Parashat" where the language allows it. */

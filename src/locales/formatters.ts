@@ -1,5 +1,5 @@
-import { getWeekday, type DateKey, type Weekday } from '../domain/dates';
-import { getHebrewMonthKey, toHebrewDate, toHebrewNumeral, type HebrewMonth } from '../domain/hebrewCalendar';
+import { getWeekday, type DateKey, type Weekday } from '../domain/calendar/dates';
+import { getHebrewMonthKey, toHebrewDate, toHebrewNumeral, type HebrewMonth } from '../domain/calendar/hebrewCalendar';
 import type { Language } from '../domain/language';
 import { getI18n } from './i18n';
 

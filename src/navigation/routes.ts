@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DateKey } from '../domain/dates';
+import type { DateKey } from '../domain/calendar/dates';
 
 export type TabParamList = {
   Today: undefined;

@@ -1,6 +1,6 @@
 import type { PlanOptions } from '../domain/reminders/planTriggers';
 import type { TimeOfDay } from '../domain/reminders/timeOfDay';
-import type { Prayer } from '../domain/schema';
+import type { Prayer } from '../domain/journal/schema';
 
 /** `undetermined` means that the system has never asked the user. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

@@ -1,4 +1,4 @@
-import type { Appearance } from '../domain/schema';
+import type { Appearance } from '../domain/journal/schema';
 
 export interface SystemTheme {
   /** Applies the app's appearance to native dialogs and sheets. */

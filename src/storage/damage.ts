@@ -1,5 +1,5 @@
-import { getMonthKey, type DateKey } from '../domain/dates';
-import { getFirstEditableDate } from '../domain/editWindow';
+import { getMonthKey, type DateKey } from '../domain/calendar/dates';
+import { getFirstEditableDate } from '../domain/days/editWindow';
 
 const MONTH_PARTITION_PATTERN = /^day(?:Entries|Notes):(.+)$/;
 

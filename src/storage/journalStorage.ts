@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { areRowsValid } from '../domain/areRowsValid';
-import type { DayTable, MonthPartition } from '../domain/dayTable';
+import { areRowsValid } from '../domain/journal/areRowsValid';
+import type { DayTable, MonthPartition } from '../domain/journal/dayTable';
 import {
   achievementSchema,
   categorySchema,
@@ -13,7 +13,7 @@ import {
   settingsSchema,
   type DayEntry,
   type Journal,
-} from '../domain/schema';
+} from '../domain/journal/schema';
 import type { Database, NamedValue } from './database';
 import { readJson } from './readJson';
 

@@ -5,7 +5,7 @@ import {
   moveCategoryGoals,
   updateCategory,
   type CategoryFields,
-} from '../domain/categories';
+} from '../domain/goals/categories';
 import type { JournalStore } from './journalStore';
 
 export interface CategoryActions {

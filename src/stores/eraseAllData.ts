@@ -1,4 +1,4 @@
-import { localizeJournal } from '../domain/localizeJournal';
+import { localizeJournal } from '../domain/journal/localizeJournal';
 import type { DraftStore } from './draftStore';
 import type { LibraryStores } from './library/libraryStores';
 import type { LockStore } from './lockStore';

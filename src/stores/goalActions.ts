@@ -1,10 +1,10 @@
-import { addCategory, createBlankCategory, findCategoryByName } from '../domain/categories';
-import type { ChangeContext } from '../domain/changeContext';
-import type { DateKey } from '../domain/dates';
-import { toggleGoal } from '../domain/entries';
-import type { CategoryChoice, GoalInput } from '../domain/goalForm';
-import { addGoal, backdateGoals, deleteGoal, updateGoal } from '../domain/goals';
-import type { Journal } from '../domain/schema';
+import { addCategory, createBlankCategory, findCategoryByName } from '../domain/goals/categories';
+import type { ChangeContext } from '../domain/journal/changeContext';
+import type { DateKey } from '../domain/calendar/dates';
+import { toggleGoal } from '../domain/days/entries';
+import type { CategoryChoice, GoalInput } from '../domain/goals/goalForm';
+import { addGoal, backdateGoals, deleteGoal, updateGoal } from '../domain/goals/goals';
+import type { Journal } from '../domain/journal/schema';
 import type { JournalStore } from './journalStore';
 
 export interface GoalActions {

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ChangeContext } from '../domain/changeContext';
-import { createInitialJournal } from '../domain/initialJournal';
+import type { ChangeContext } from '../domain/journal/changeContext';
+import { createInitialJournal } from '../domain/journal/initialJournal';
 import { chooseLanguage } from '../domain/language';
-import { reconcileJournal } from '../domain/reconcileJournal';
-import { chooseRegion } from '../domain/region';
-import type { Journal } from '../domain/schema';
+import { reconcileJournal } from '../domain/journal/reconcileJournal';
+import { chooseRegion } from '../domain/calendar/region';
+import type { Journal } from '../domain/journal/schema';
 import type { Services } from '../services/services';
 import { MANIFEST_KEY, type Database, type NamedValue } from '../storage/database';
 import { listJournalValues, loadJournal, serializeJournal } from '../storage/journalStorage';

@@ -7,7 +7,7 @@ import {
   getRemainingLockoutSeconds,
 } from '../domain/lock/lockout';
 import { pinSchema, type LockRecord } from '../domain/lock/lockRecord';
-import { parseValue } from '../domain/parseValue';
+import { parseValue } from '../domain/journal/parseValue';
 import type { AuthenticationPrompt } from '../services/biometrics';
 import type { Unsubscribe } from '../services/subscriptions';
 import { createLockStorage } from '../storage/lockStorage';

@@ -1,5 +1,5 @@
-import type { DateKey } from '../domain/dates';
-import { setDayNote } from '../domain/dayNotes';
+import type { DateKey } from '../domain/calendar/dates';
+import { setDayNote } from '../domain/days/dayNotes';
 import type { JournalStore } from './journalStore';
 
 /** Throws a RuleError for a `date` outside the edit window, or a `text` over the length limit. */

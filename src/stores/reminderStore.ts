@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_PENDING_NOTIFICATION_COUNT } from '../domain/reminders/planTriggers';
 import { listReminders, updateReminder, type ReminderChanges } from '../domain/reminders/reminderSettings';
 import type { TimeOfDay } from '../domain/reminders/timeOfDay';
-import type { Prayer, ReminderSetting } from '../domain/schema';
+import type { Prayer, ReminderSetting } from '../domain/journal/schema';
 import { getI18n } from '../locales/i18n';
 import type { ScheduleOptions } from '../services/notifier';
 import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';

@@ -1,7 +1,7 @@
 import type { Language } from '../domain/language';
-import { localizeJournal } from '../domain/localizeJournal';
-import { parseValue } from '../domain/parseValue';
-import { settingsSchema, type Settings } from '../domain/schema';
+import { localizeJournal } from '../domain/journal/localizeJournal';
+import { parseValue } from '../domain/journal/parseValue';
+import { settingsSchema, type Settings } from '../domain/journal/schema';
 import type { JournalStore } from './journalStore';
 
 export interface SettingsActions {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getDayPart, toDateKey, type DateKey, type DayPart } from '../domain/dates';
+import { getDayPart, toDateKey, type DateKey, type DayPart } from '../domain/calendar/dates';
 import type { Services } from '../services/services';
 import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';
 

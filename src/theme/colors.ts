@@ -1,5 +1,5 @@
-import type { CategoryColor } from '../domain/categoryStyle';
-import type { DayPart } from '../domain/dates';
+import type { CategoryColor } from '../domain/goals/categoryStyle';
+import type { DayPart } from '../domain/calendar/dates';
 
 export type Gradient = readonly [string, string];
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { getTotalPoints } from '../../src/domain/points';
+import { getTotalPoints } from '../../src/domain/progress/points';
 import { importText } from '../backupFiles';
 import { launchStores } from '../createTestDevice';
 import { REFERENCE_DIRECTORY } from './referenceDirectory';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { WEEKDAYS } from '../../domain/dates';
+import { WEEKDAYS } from '../../domain/calendar/dates';
 import { LANGUAGES } from '../../domain/language';
-import { goalSchema } from '../../domain/schema';
+import { goalSchema } from '../../domain/journal/schema';
 import { BUILT_IN_CATEGORIES } from '../builtInCategories';
 import { FEELINGS } from '../feelingLibrary';
 import { GOAL_PACKAGES, LIBRARY_GOALS, PACKAGE_TOPICS, STARTER_PACKAGES } from '../goalLibrary';

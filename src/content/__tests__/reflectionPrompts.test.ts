@@ -1,4 +1,4 @@
-import { listDates } from '../../domain/dates';
+import { listDates } from '../../domain/calendar/dates';
 import { LANGUAGES } from '../../domain/language';
 import { getReflectionPrompt } from '../reflectionPrompts';
 

@@ -1,7 +1,7 @@
 import { setTimeZone } from '../../../test/setTimeZone';
 import { DAILY_QUOTES } from '../../content/quoteLibrary';
 import { getDailyQuote } from '../dailyQuote';
-import { listDates } from '../dates';
+import { listDates } from '../calendar/dates';
 
 describe('getDailyQuote', () => {
   it.each([

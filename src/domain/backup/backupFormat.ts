@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { areRowsValid } from '../areRowsValid';
+import { areRowsValid } from '../journal/areRowsValid';
 import { savedBookSchema, savedSectionSchema } from '../library/savedBookSchema';
 import {
   achievementSchema,
@@ -12,7 +12,7 @@ import {
   reminderSettingSchema,
   settingsSchema,
   timestampSchema,
-} from '../schema';
+} from '../journal/schema';
 
 export const BACKUP_FORMAT = 'journal-backup';
 export const BACKUP_VERSION = 1;

@@ -1,7 +1,7 @@
-import { countDaysBetween, type DateKey } from '../dates';
-import { listDayValues } from '../dayTable';
-import { listDoneDays } from '../points';
-import type { Journal } from '../schema';
+import { countDaysBetween, type DateKey } from '../calendar/dates';
+import { listDayValues } from '../journal/dayTable';
+import { listDoneDays } from '../progress/points';
+import type { Journal } from '../journal/schema';
 
 const REMINDER_DAY_COUNT = 30;
 

@@ -1,5 +1,5 @@
-import { MAX_CATEGORY_COUNT, MAX_GOAL_COUNT } from '../limits';
-import { listLiveRows } from '../rows';
+import { MAX_CATEGORY_COUNT, MAX_GOAL_COUNT } from '../journal/limits';
+import { listLiveRows } from '../journal/rows';
 import type { BackupData, BackupProblem } from './backupFormat';
 
 function findDuplicate<Row>(

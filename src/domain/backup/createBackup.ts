@@ -1,6 +1,6 @@
-import { toLocalTimestamp } from '../dates';
-import { listDayValues } from '../dayTable';
-import type { Journal } from '../schema';
+import { toLocalTimestamp } from '../calendar/dates';
+import { listDayValues } from '../journal/dayTable';
+import type { Journal } from '../journal/schema';
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type BackupBooks } from './backupFormat';
 
 export const NO_BOOKS: BackupBooks = { savedBooks: [], savedSections: [] };

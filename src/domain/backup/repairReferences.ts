@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { restoreUsedCategories } from '../categories';
-import { toLocalTimestamp } from '../dates';
-import { listDayValues } from '../dayTable';
-import { DEFAULT_GOAL_POINTS } from '../goals';
-import { categorySchema, goalSchema, type Category, type Goal, type Journal } from '../schema';
+import { restoreUsedCategories } from '../goals/categories';
+import { toLocalTimestamp } from '../calendar/dates';
+import { listDayValues } from '../journal/dayTable';
+import { DEFAULT_GOAL_POINTS } from '../goals/goals';
+import { categorySchema, goalSchema, type Category, type Goal, type Journal } from '../journal/schema';
 
 export interface PlaceholderNames {
   goalTitle: string;

@@ -1,7 +1,7 @@
-import { getTimestampDate, type DateKey } from '../dates';
-import { createDayTable } from '../dayTable';
+import { getTimestampDate, type DateKey } from '../calendar/dates';
+import { createDayTable } from '../journal/dayTable';
 import { listReminders } from '../reminders/reminderSettings';
-import type { DayEntry, Journal, Settings } from '../schema';
+import type { DayEntry, Journal, Settings } from '../journal/schema';
 import type { Backup, BackupData } from './backupFormat';
 
 function groupEntriesByDate(rows: BackupData['dayEntries']): Map<DateKey, DayEntry[]> {

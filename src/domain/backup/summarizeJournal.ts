@@ -1,7 +1,7 @@
-import { listDayValues } from '../dayTable';
-import { getTotalPoints, listDoneDays } from '../points';
-import { listLiveRows } from '../rows';
-import type { Journal } from '../schema';
+import { listDayValues } from '../journal/dayTable';
+import { getTotalPoints, listDoneDays } from '../progress/points';
+import { listLiveRows } from '../journal/rows';
+import type { Journal } from '../journal/schema';
 
 export interface JournalSummary {
   goalCount: number;

@@ -1,8 +1,8 @@
-import { addDays, getMonthKey, type DateKey, type MonthKey } from '../dates';
-import type { MonthPartition } from '../dayTable';
-import { getFirstDateOfMonth, getLastDateOfMonth } from '../hebrewCalendar';
+import { addDays, getMonthKey, type DateKey, type MonthKey } from '../calendar/dates';
+import type { MonthPartition } from '../journal/dayTable';
+import { getFirstDateOfMonth, getLastDateOfMonth } from '../calendar/hebrewCalendar';
 import { memoizeByReference } from '../memoize';
-import type { DayEntry, Journal, MonthlyFocus } from '../schema';
+import type { DayEntry, Journal, MonthlyFocus } from '../journal/schema';
 
 const HALF_MONTH_DAY_COUNT = 15;
 

@@ -1,6 +1,6 @@
-import { getTimestampDate, type DateKey } from '../dates';
-import { getFirstEditableDate } from '../editWindow';
-import type { Goal, Journal, MonthlyFocus } from '../schema';
+import { getTimestampDate, type DateKey } from '../calendar/dates';
+import { getFirstEditableDate } from '../days/editWindow';
+import type { Goal, Journal, MonthlyFocus } from '../journal/schema';
 import { getFocusRange } from './focusDays';
 
 /** Deleted goals are included, so that the days on which they were done still count. */

@@ -1,8 +1,8 @@
-import { addDays, getTimestampDate, type DateKey } from '../dates';
-import { isGoalDone } from '../entries';
-import { getCompletionRate, getGoalCompletion, type GoalCompletion } from '../goalStatistics';
-import { getFirstDateOfMonth, getLastDateOfMonth, type HebrewMonth } from '../hebrewCalendar';
-import type { Goal, Journal } from '../schema';
+import { addDays, getTimestampDate, type DateKey } from '../calendar/dates';
+import { isGoalDone } from '../days/entries';
+import { getCompletionRate, getGoalCompletion, type GoalCompletion } from '../progress/goalStatistics';
+import { getFirstDateOfMonth, getLastDateOfMonth, type HebrewMonth } from '../calendar/hebrewCalendar';
+import type { Goal, Journal } from '../journal/schema';
 
 /** A completion rate over one scheduled day is not significant. */
 const MIN_SCHEDULED_COUNT = 2;

@@ -1,11 +1,11 @@
 import { FOCUS_TARGET_DAY_COUNT } from '../../content/achievements';
-import type { ChangeContext } from '../changeContext';
-import { countDaysBetween, toDateKey, type DateKey } from '../dates';
-import { getFirstEditableDate } from '../editWindow';
-import { compareMonths, getHebrewMonth, isSameMonth, type HebrewMonth } from '../hebrewCalendar';
-import { parseValue } from '../parseValue';
-import { getLiveRow } from '../rows';
-import { monthlyFocusSchema, type Category, type Journal, type MonthlyFocus } from '../schema';
+import type { ChangeContext } from '../journal/changeContext';
+import { countDaysBetween, toDateKey, type DateKey } from '../calendar/dates';
+import { getFirstEditableDate } from '../days/editWindow';
+import { compareMonths, getHebrewMonth, isSameMonth, type HebrewMonth } from '../calendar/hebrewCalendar';
+import { parseValue } from '../journal/parseValue';
+import { getLiveRow } from '../journal/rows';
+import { monthlyFocusSchema, type Category, type Journal, type MonthlyFocus } from '../journal/schema';
 import { getFocusRange, listFocusDoneDates } from './focusDays';
 
 export type FocusFields = Pick<MonthlyFocus, 'categoryId' | 'note'>;

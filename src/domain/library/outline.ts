@@ -1,4 +1,4 @@
-import { toHebrewNumeral } from '../hebrewCalendar';
+import { toHebrewNumeral } from '../calendar/hebrewCalendar';
 import type { Bilingual, SectionEntry } from './savedBookSchema';
 
 /** The number of segments in a section, or one such value for each address of a level. */

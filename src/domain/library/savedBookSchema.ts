@@ -1,6 +1,6 @@
 // The rows of a saved book. Every optional field is an addition to the version 1 backup format.
 import * as v from 'valibot';
-import { timestampSchema } from '../schema';
+import { timestampSchema } from '../journal/schema';
 
 const nameSchema = v.pipe(v.string(), v.nonEmpty());
 

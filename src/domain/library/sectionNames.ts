@@ -1,4 +1,4 @@
-import { toHebrewNumeral } from '../hebrewCalendar';
+import { toHebrewNumeral } from '../calendar/hebrewCalendar';
 import type { Bilingual, SectionEntry } from './savedBookSchema';
 
 /** A ref does not mark where its book's title ends, so the quoted books that have named parts are listed. */

@@ -1,6 +1,15 @@
-import { addDays, getWeekday, listDates, SHABBAT, toDateKey, WEEKDAYS, type DateKey, type Weekday } from '../dates';
-import { isRestDay } from '../hebrewCalendar';
-import type { Region } from '../region';
+import {
+  addDays,
+  getWeekday,
+  listDates,
+  SHABBAT,
+  toDateKey,
+  WEEKDAYS,
+  type DateKey,
+  type Weekday,
+} from '../calendar/dates';
+import { isRestDay } from '../calendar/hebrewCalendar';
+import type { Region } from '../calendar/region';
 import { toLocalInstant, type TimeOfDay } from './timeOfDay';
 
 /** iOS discards the pending notifications of an app beyond this count. */

@@ -1,5 +1,5 @@
-import { parseValue } from '../parseValue';
-import { reminderSettingSchema, type Journal, type Prayer, type ReminderSetting } from '../schema';
+import { parseValue } from '../journal/parseValue';
+import { reminderSettingSchema, type Journal, type Prayer, type ReminderSetting } from '../journal/schema';
 
 export type ReminderChanges = Partial<Omit<ReminderSetting, 'prayer'>>;
 

@@ -1,5 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { DateKey } from '../dates';
+import type { DateKey } from '../calendar/dates';
 
 /** A local time, `HH:mm`. Values sort chronologically as strings. */
 export type TimeOfDay = string;

@@ -1,9 +1,9 @@
-import { HOLIDAY_PATTERNS, PARASHAH_KEYS } from '../../domain/calendarKeys';
-import { listDates } from '../../domain/dates';
-import { findHoliday, isYomTov } from '../../domain/hebrewCalendar';
+import { HOLIDAY_PATTERNS, PARASHAH_KEYS } from '../../domain/calendar/calendarKeys';
+import { listDates } from '../../domain/calendar/dates';
+import { findHoliday, isYomTov } from '../../domain/calendar/hebrewCalendar';
 import { LANGUAGES } from '../../domain/language';
-import { getMainOccasion, listOccasions } from '../../domain/occasions';
-import { REGIONS } from '../../domain/region';
+import { getMainOccasion, listOccasions } from '../../domain/calendar/occasions';
+import { REGIONS } from '../../domain/calendar/region';
 import { formatOccasion } from '../formatOccasion';
 import { createFormatters } from '../formatters';
 import { getI18n } from '../i18n';

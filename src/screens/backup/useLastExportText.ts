@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween } from '../../domain/dates';
+import { countDaysBetween } from '../../domain/calendar/dates';
 import { useSetting } from '../../hooks/useJournal';
 import { useToday } from '../../hooks/useToday';
 

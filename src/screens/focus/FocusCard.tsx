@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { findActiveFocusArea, findFocusArea, getFocusProgress } from '../../domain/focus/monthlyFocus';
-import { getHebrewMonth, getPreviousMonth } from '../../domain/hebrewCalendar';
+import { getHebrewMonth, getPreviousMonth } from '../../domain/calendar/hebrewCalendar';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';

@@ -4,7 +4,7 @@ import { InfoCard } from '../../components/InfoCard';
 import { Notice } from '../../components/Notice';
 import { FOCUS_TARGET_DAY_COUNT } from '../../content/achievements';
 import { findFocusArea, getFocusProgress } from '../../domain/focus/monthlyFocus';
-import { getPreviousMonth, type HebrewMonth } from '../../domain/hebrewCalendar';
+import { getPreviousMonth, type HebrewMonth } from '../../domain/calendar/hebrewCalendar';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';

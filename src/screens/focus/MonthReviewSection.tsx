@@ -6,7 +6,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { reviewMonth, type GoalResult } from '../../domain/focus/monthReview';
-import type { HebrewMonth } from '../../domain/hebrewCalendar';
+import type { HebrewMonth } from '../../domain/calendar/hebrewCalendar';
 import { useLocale } from '../../hooks/useLocale';
 import { useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findActiveFocusArea, findFocus, setFocus, type FocusFields } from '../../domain/focus/monthlyFocus';
-import type { HebrewMonth } from '../../domain/hebrewCalendar';
-import { MAX_FOCUS_NOTE_LENGTH } from '../../domain/limits';
-import { findLiveRow } from '../../domain/rows';
+import type { HebrewMonth } from '../../domain/calendar/hebrewCalendar';
+import { MAX_FOCUS_NOTE_LENGTH } from '../../domain/journal/limits';
+import { findLiveRow } from '../../domain/journal/rows';
 import { validateRequiredText } from '../../domain/text';
 import { useDraft } from '../../hooks/useDraft';
 import { useJournal } from '../../hooks/useJournal';

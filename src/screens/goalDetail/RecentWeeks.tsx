@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Legend } from '../../components/Legend';
-import { WEEKDAYS } from '../../domain/dates';
-import type { GoalDayStatus, GoalWeek } from '../../domain/goalStatistics';
+import { WEEKDAYS } from '../../domain/calendar/dates';
+import type { GoalDayStatus, GoalWeek } from '../../domain/progress/goalStatistics';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { getCompletionRate, type GoalCompletion } from '../../domain/goalStatistics';
+import { getCompletionRate, type GoalCompletion } from '../../domain/progress/goalStatistics';
 
 /** Only a goal that was never missed shows 100%. */
 export function formatRate(t: TFunction, completion: GoalCompletion): string {

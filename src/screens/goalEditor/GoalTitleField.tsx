@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/TextField';
-import { MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
+import { MAX_GOAL_TITLE_LENGTH } from '../../domain/journal/limits';
 import { spacing } from '../../theme/metrics';
 import type { FieldProps } from './fieldProps';
 

@@ -7,7 +7,7 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
-import { MAX_GOAL_POINTS, MIN_GOAL_POINTS } from '../../domain/limits';
+import { MAX_GOAL_POINTS, MIN_GOAL_POINTS } from '../../domain/journal/limits';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { FieldProps } from './fieldProps';
 

@@ -7,7 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { WeekCard } from '../../components/WeekCard';
-import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/dates';
+import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/calendar/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { GoalFormErrors } from '../../domain/goalForm';
-import { MAX_CATEGORY_NAME_LENGTH, MAX_GOAL_TITLE_LENGTH } from '../../domain/limits';
+import type { GoalFormErrors } from '../../domain/goals/goalForm';
+import { MAX_CATEGORY_NAME_LENGTH, MAX_GOAL_TITLE_LENGTH } from '../../domain/journal/limits';
 import type { TextError } from '../../domain/text';
 
 export function translateCategoryNameError(t: TFunction, error: TextError): string {

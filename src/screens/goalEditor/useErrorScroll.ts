@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { GoalFormErrors } from '../../domain/goalForm';
+import type { GoalFormErrors } from '../../domain/goals/goalForm';
 import type { ScrollRef } from '../../hooks/useScrollRef';
 
 type FieldName = keyof GoalFormErrors;

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { GoalForm } from '../../domain/goalForm';
+import type { GoalForm } from '../../domain/goals/goalForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useStores } from '../../hooks/useStores';
 

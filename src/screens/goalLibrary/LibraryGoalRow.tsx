@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PointsBadge } from '../../components/PointsBadge';
 import type { LibraryGoal } from '../../content/goalLibrary';
-import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/dates';
+import { SHABBAT, WEEKDAYS, type Weekday } from '../../domain/calendar/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { GoalPackage } from '../../content/goalLibrary';
-import { listMissingLibraryGoals } from '../../domain/libraryGoals';
+import { listMissingLibraryGoals } from '../../domain/goals/libraryGoals';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
 import type { GoalPackage } from '../../content/goalLibrary';
-import { calculatePointRate } from '../../domain/libraryGoals';
+import { calculatePointRate } from '../../domain/goals/libraryGoals';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 import { useScaledWidth } from './useScaledWidth';

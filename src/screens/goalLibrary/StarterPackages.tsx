@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { STARTER_PACKAGES, type GoalPackage } from '../../content/goalLibrary';
-import { listMissingLibraryGoals } from '../../domain/libraryGoals';
+import { listMissingLibraryGoals } from '../../domain/goals/libraryGoals';
 import { useJournal } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { AddButton } from './AddButton';

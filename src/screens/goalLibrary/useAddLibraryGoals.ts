@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { LibraryGoal } from '../../content/goalLibrary';
-import { addLibraryGoals, listMissingLibraryGoals } from '../../domain/libraryGoals';
+import { addLibraryGoals, listMissingLibraryGoals } from '../../domain/goals/libraryGoals';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';
 import { useTryAction } from '../../hooks/useTryAction';

@@ -6,9 +6,14 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/overlays/Sheet';
 import { TextField } from '../../components/TextField';
-import { createBlankCategory, findCategoryByName, listCategories, type CategoryFields } from '../../domain/categories';
-import { MAX_CATEGORY_NAME_LENGTH } from '../../domain/limits';
-import type { Category } from '../../domain/schema';
+import {
+  createBlankCategory,
+  findCategoryByName,
+  listCategories,
+  type CategoryFields,
+} from '../../domain/goals/categories';
+import { MAX_CATEGORY_NAME_LENGTH } from '../../domain/journal/limits';
+import type { Category } from '../../domain/journal/schema';
 import { validateRequiredText } from '../../domain/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft } from '../../hooks/useDraft';

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
-import { CATEGORY_COLORS, CATEGORY_ICONS } from '../../domain/categoryStyle';
-import type { Category } from '../../domain/schema';
+import { CATEGORY_COLORS, CATEGORY_ICONS } from '../../domain/goals/categoryStyle';
+import type { Category } from '../../domain/journal/schema';
 import { MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import type { Goal } from '../../domain/schema';
+import type { Goal } from '../../domain/journal/schema';
 import { useLocale } from '../../hooks/useLocale';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 

@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { HelpDestination } from '../../content/help';
-import type { DateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/calendar/dates';
 import type { TabParamList } from '../../navigation/routes';
 import type { AppNavigation } from '../../navigation/useAppNavigation';
 

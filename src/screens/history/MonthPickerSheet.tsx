@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Section } from '../../components/Section';
-import { isSameMonth, type HebrewMonth } from '../../domain/hebrewCalendar';
-import { listMonthsInRange, type MonthRange } from '../../domain/history';
+import { isSameMonth, type HebrewMonth } from '../../domain/calendar/hebrewCalendar';
+import { listMonthsInRange, type MonthRange } from '../../domain/history/history';
 import { useLocale } from '../../hooks/useLocale';
 
 interface MonthPickerSheetProps {

@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
-import { indexMonthNotes, parseSearchTerms, searchNotes, type DatedNote } from '../../domain/noteSearch';
+import { indexMonthNotes, parseSearchTerms, searchNotes, type DatedNote } from '../../domain/history/noteSearch';
 import { useJournal } from '../../hooks/useJournal';
 
 const MONTHS_PER_SLICE = 3;

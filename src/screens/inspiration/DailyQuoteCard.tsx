@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import type { DateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/calendar/dates';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/metrics';
 

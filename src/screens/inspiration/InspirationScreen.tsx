@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { getDailyQuote } from '../../domain/dailyQuote';
-import { addDays } from '../../domain/dates';
+import { addDays } from '../../domain/calendar/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
-import type { CategoryColor } from '../../domain/categoryStyle';
+import type { CategoryColor } from '../../domain/goals/categoryStyle';
 import type { CatalogNode } from '../../domain/library/catalog';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radius, spacing } from '../../theme/metrics';

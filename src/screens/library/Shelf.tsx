@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import type { CategoryColor } from '../../domain/categoryStyle';
+import type { CategoryColor } from '../../domain/goals/categoryStyle';
 import type { Bilingual } from '../../domain/library/savedBookSchema';
 import { SHELF } from '../../domain/library/shelf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NightScreen } from '../../components/NightScreen';
-import { createGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goalForm';
+import { createGoalForm, toGoalInput, validateGoalForm, type GoalForm } from '../../domain/goals/goalForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useJournal } from '../../hooks/useJournal';
 import { useStores } from '../../hooks/useStores';

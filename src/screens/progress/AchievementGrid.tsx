@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
-import type { AchievementStatus } from '../../domain/achievements';
+import type { AchievementStatus } from '../../domain/progress/achievements';
 import { useLocale } from '../../hooks/useLocale';
 import { useOverlays } from '../../hooks/useOverlays';
 import { spacing } from '../../theme/metrics';

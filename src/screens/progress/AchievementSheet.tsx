@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { useOverlayFrame } from '../../components/overlays/overlayFrame';
 import { Sheet } from '../../components/overlays/Sheet';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { AchievementStatus } from '../../domain/achievements';
+import type { AchievementStatus } from '../../domain/progress/achievements';
 import { useLocale, type Locale } from '../../hooks/useLocale';
 import { Medal } from './Medal';
 

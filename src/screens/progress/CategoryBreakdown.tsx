@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { usePagedItems } from '../../components/usePagedItems';
-import type { CategoryPoints, GoalPoints } from '../../domain/recentPoints';
+import type { CategoryPoints, GoalPoints } from '../../domain/progress/recentPoints';
 import { useLocale } from '../../hooks/useLocale';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radius, spacing } from '../../theme/metrics';

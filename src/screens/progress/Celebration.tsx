@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { listUncelebrated, markCelebrated } from '../../domain/achievements';
+import { listUncelebrated, markCelebrated } from '../../domain/progress/achievements';
 import { useJournal } from '../../hooks/useJournal';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import type { PointsTrend } from '../../domain/recentPoints';
+import type { PointsTrend } from '../../domain/progress/recentPoints';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 import { PointsChart } from './PointsChart';

@@ -4,7 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import type { DayPoints } from '../../domain/recentPoints';
+import type { DayPoints } from '../../domain/progress/recentPoints';
 import { useLocale } from '../../hooks/useLocale';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { durationMs, radius, spacing } from '../../theme/metrics';

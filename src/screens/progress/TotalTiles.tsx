@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTile, StatTileRow } from '../../components/StatTile';
-import type { Streaks } from '../../domain/streaks';
+import type { Streaks } from '../../domain/progress/streaks';
 
 export function TotalTiles({ streaks, totalPoints }: { streaks: Streaks; totalPoints: number }): ReactNode {
   const { t } = useTranslation();

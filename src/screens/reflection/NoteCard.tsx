@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { getReflectionPrompt } from '../../content/reflectionPrompts';
-import type { DateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/calendar/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme/metrics';
 

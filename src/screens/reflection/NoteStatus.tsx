@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
-import { measureNote } from '../../domain/dayNotes';
-import { MAX_DAY_NOTE_LENGTH } from '../../domain/limits';
+import { measureNote } from '../../domain/days/dayNotes';
+import { MAX_DAY_NOTE_LENGTH } from '../../domain/journal/limits';
 import { useStores } from '../../hooks/useStores';
 
 const STATUS_STYLES = {

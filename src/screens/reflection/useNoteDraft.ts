@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { DateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/calendar/dates';
 import { useDraft } from '../../hooks/useDraft';
 import { useStores } from '../../hooks/useStores';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { DateKey } from '../../domain/dates';
-import { getNoteText, measureNote } from '../../domain/dayNotes';
+import type { DateKey } from '../../domain/calendar/dates';
+import { getNoteText, measureNote } from '../../domain/days/dayNotes';
 import { useStores } from '../../hooks/useStores';
 import { useTryAction } from '../../hooks/useTryAction';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';

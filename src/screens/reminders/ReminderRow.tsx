@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
-import type { Prayer, ReminderSetting } from '../../domain/schema';
+import type { Prayer, ReminderSetting } from '../../domain/journal/schema';
 import { useStores } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { usePickTime } from './usePickTime';

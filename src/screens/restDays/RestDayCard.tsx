@@ -8,14 +8,14 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/overlays/Sheet';
-import { getWeekday, type DateKey } from '../../domain/dates';
+import { getWeekday, type DateKey } from '../../domain/calendar/dates';
 import {
   findClosedRestDate,
   findStreakEndingRestDate,
   getEditDeadline,
   listEmptyRestDates,
-} from '../../domain/emptyRestDays';
-import { isYomTov } from '../../domain/hebrewCalendar';
+} from '../../domain/days/emptyRestDays';
+import { isYomTov } from '../../domain/calendar/hebrewCalendar';
 import { useJournal, useSetting } from '../../hooks/useJournal';
 import { useLocale } from '../../hooks/useLocale';
 import { useOverlays } from '../../hooks/useOverlays';

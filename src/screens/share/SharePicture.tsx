@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
-import { getWeekday, type DateKey } from '../../domain/dates';
+import { getWeekday, type DateKey } from '../../domain/calendar/dates';
 import { useLocale } from '../../hooks/useLocale';
 import { nightTheme, type Theme } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';

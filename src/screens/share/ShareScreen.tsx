@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { getDailyQuote } from '../../domain/dailyQuote';
-import { createSharedDay } from '../../domain/sharedDay';
+import { createSharedDay } from '../../domain/days/sharedDay';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useJournal } from '../../hooks/useJournal';
 import { useServices } from '../../hooks/useStores';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import type { SharedDay } from '../../domain/sharedDay';
+import type { SharedDay } from '../../domain/days/sharedDay';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 

@@ -1,4 +1,4 @@
-import { isRestDay } from '../../domain/hebrewCalendar';
+import { isRestDay } from '../../domain/calendar/hebrewCalendar';
 
 /** Day 0 is Sunday, 2027-03-21. The next weeks hold a clock change, the end of a month and Pesach. */
 export function toDate(day: number) {

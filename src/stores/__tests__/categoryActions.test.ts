@@ -1,6 +1,6 @@
 import { launchStores, saveGoal } from '../../../test/createTestDevice';
-import { listCategories } from '../../domain/categories';
-import { MAX_CATEGORY_COUNT } from '../../domain/limits';
+import { listCategories } from '../../domain/goals/categories';
+import { MAX_CATEGORY_COUNT } from '../../domain/journal/limits';
 
 async function launchWithCategories() {
   const { device, stores, getJournal } = await launchStores();

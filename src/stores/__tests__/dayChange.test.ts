@@ -1,10 +1,10 @@
 import { launchStores, saveGoal } from '../../../test/createTestDevice';
 import { setTimeZone } from '../../../test/setTimeZone';
-import { listDayValues } from '../../domain/dayTable';
-import { listEditableDates } from '../../domain/editWindow';
-import { listVisibleGoals } from '../../domain/goalVisibility';
-import { getDayPoints, getTotalPoints } from '../../domain/points';
-import { getStreaks } from '../../domain/streaks';
+import { listDayValues } from '../../domain/journal/dayTable';
+import { listEditableDates } from '../../domain/days/editWindow';
+import { listVisibleGoals } from '../../domain/goals/goalVisibility';
+import { getDayPoints, getTotalPoints } from '../../domain/progress/points';
+import { getStreaks } from '../../domain/progress/streaks';
 
 async function launchWithGoal(now) {
   const { device, stores, getJournal } = await launchStores({ now });

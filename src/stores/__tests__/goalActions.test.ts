@@ -1,7 +1,7 @@
 import { launchStores, saveGoal, TODAY } from '../../../test/createTestDevice';
-import { getDayEntries } from '../../domain/entries';
-import { MAX_GOAL_COUNT } from '../../domain/limits';
-import { getTotalPoints } from '../../domain/points';
+import { getDayEntries } from '../../domain/days/entries';
+import { MAX_GOAL_COUNT } from '../../domain/journal/limits';
+import { getTotalPoints } from '../../domain/progress/points';
 
 function saveGoals(stores, goalCount) {
   return Array.from({ length: goalCount }, () => saveGoal(stores));

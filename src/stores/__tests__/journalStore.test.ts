@@ -1,6 +1,6 @@
 import { readAllValues } from '../../../test/backupFiles';
 import { createTestDevice, launchStores, saveGoal, TODAY } from '../../../test/createTestDevice';
-import { getDayPoints } from '../../domain/points';
+import { getDayPoints } from '../../domain/progress/points';
 import { MANIFEST_KEY } from '../../storage/database';
 import { createStores } from '../createStores';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { launchStores, saveGoal } from '../../../test/createTestDevice';
 import { setTimeZone } from '../../../test/setTimeZone';
-import { listVisibleGoals } from '../../domain/goalVisibility';
-import { getDayPoints, getTotalPoints } from '../../domain/points';
-import { getStreaks } from '../../domain/streaks';
+import { listVisibleGoals } from '../../domain/goals/goalVisibility';
+import { getDayPoints, getTotalPoints } from '../../domain/progress/points';
+import { getStreaks } from '../../domain/progress/streaks';
 import { NaiveJournal, toDate } from './NaiveJournal';
 
 const ACTION_WEIGHTS = { add: 2, edit: 2, delete: 1, tick: 12, backdate: 1, advanceDay: 8, restart: 1, restDays: 1 };

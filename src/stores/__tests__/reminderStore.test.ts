@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { updateReminder } from '../../domain/reminders/reminderSettings';
-import { PRAYERS } from '../../domain/schema';
+import { PRAYERS } from '../../domain/journal/schema';
 import { createStores } from '../createStores';
 
 const BEFORE_PESACH = '2027-04-19T05:00:00';

@@ -3,7 +3,7 @@ import { LARGE_BACKUP_MEGABYTES, MAX_BACKUP_MEGABYTES, type BackupBooks } from '
 import { createBackup, NO_BOOKS, serializeBackup } from '../../domain/backup/createBackup';
 import { repairReferences } from '../../domain/backup/repairReferences';
 import { BYTES_PER_MEGABYTE, countUtf8Bytes } from '../../domain/bytes';
-import { toDateKey, type DateKey } from '../../domain/dates';
+import { toDateKey, type DateKey } from '../../domain/calendar/dates';
 import { getI18n } from '../../locales/i18n';
 import { readSavedBooks, readSavedLibrary } from '../../storage/library/savedLibrary';
 import type { StoreDependencies } from '../storeDependencies';

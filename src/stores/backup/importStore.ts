@@ -4,8 +4,8 @@ import { parseBackup, type ParsedBackup } from '../../domain/backup/parseBackup'
 import { restoreJournal } from '../../domain/backup/restoreJournal';
 import { summarizeJournal, type JournalSummary } from '../../domain/backup/summarizeJournal';
 import { BYTES_PER_MEGABYTE } from '../../domain/bytes';
-import { getTimestampDate, type DateKey } from '../../domain/dates';
-import type { Journal } from '../../domain/schema';
+import { getTimestampDate, type DateKey } from '../../domain/calendar/dates';
+import type { Journal } from '../../domain/journal/schema';
 import type { Files } from '../../services/files';
 import { readSavedBooks, serializeSavedLibrary } from '../../storage/library/savedLibrary';
 import type { DataOwners } from '../eraseAllData';

@@ -1,4 +1,4 @@
-import { toLocalTimestamp } from '../../domain/dates';
+import { toLocalTimestamp } from '../../domain/calendar/dates';
 import {
   chooseBatch,
   chooseSample,

@@ -1,5 +1,5 @@
 import { createEmptyJournal, withGoal, withTicks } from '../../../../test/journalBuilders';
-import { addDays, listDates } from '../../dates';
+import { addDays, listDates } from '../../calendar/dates';
 import { isBackupDue } from '../backupReminder';
 
 const TODAY = '2027-01-11';

@@ -1,7 +1,7 @@
 import { createContext, createEmptyJournal, withGoal, withTicks } from '../../../../test/journalBuilders';
-import { listDates } from '../../dates';
-import { deleteGoal } from '../../goals';
-import { getHebrewMonth } from '../../hebrewCalendar';
+import { listDates } from '../../calendar/dates';
+import { deleteGoal } from '../../goals/goals';
+import { getHebrewMonth } from '../../calendar/hebrewCalendar';
 import { reviewMonth } from '../monthReview';
 
 const FIRST_DATE = '2027-01-09';

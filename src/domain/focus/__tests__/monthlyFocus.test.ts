@@ -1,10 +1,10 @@
 import { createContext, createEmptyJournal, withGoal, withTicks } from '../../../../test/journalBuilders';
-import { deleteCategory, moveCategoryGoals } from '../../categories';
-import { listDates } from '../../dates';
-import { toggleGoal } from '../../entries';
-import { backdateGoals, deleteGoal } from '../../goals';
-import { getHebrewMonth, getHebrewMonthKey, listDatesOfMonth } from '../../hebrewCalendar';
-import { reconcileJournal } from '../../reconcileJournal';
+import { deleteCategory, moveCategoryGoals } from '../../goals/categories';
+import { listDates } from '../../calendar/dates';
+import { toggleGoal } from '../../days/entries';
+import { backdateGoals, deleteGoal } from '../../goals/goals';
+import { getHebrewMonth, getHebrewMonthKey, listDatesOfMonth } from '../../calendar/hebrewCalendar';
+import { reconcileJournal } from '../../journal/reconcileJournal';
 import { findActiveFocusArea, getFocusProgress, listPastFocusAreas, setFocus } from '../monthlyFocus';
 
 // Tevet 5787 is 2026-12-11 to 2027-01-08, and Shevat is 2027-01-09 to 2027-02-07.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { setTimeZone } from '../../../../test/setTimeZone';
-import { addDays, getWeekday, listDates } from '../../dates';
-import { isRestDay } from '../../hebrewCalendar';
+import { addDays, getWeekday, listDates } from '../../calendar/dates';
+import { isRestDay } from '../../calendar/hebrewCalendar';
 import { planTriggers } from '../planTriggers';
 
 // Pesach 5787 begins on Thursday 2027-04-22, and its seventh day is Wednesday 2027-04-28.

@@ -1,5 +1,5 @@
 import { createEmptyJournal } from '../../../../test/journalBuilders';
-import { RuleError } from '../../RuleError';
+import { RuleError } from '../../journal/RuleError';
 import { listReminders, updateReminder } from '../reminderSettings';
 
 describe('listReminders', () => {

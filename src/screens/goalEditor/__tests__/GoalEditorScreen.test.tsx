@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { saveGoal, TODAY } from '../../../../test/createTestDevice';
 import { itOnAndroid, pressAndroidBack } from '../../../../test/pressAndroidBack';
 import { advanceTime } from '../../../../test/renderApp';
-import { MAX_GOAL_COUNT } from '../../../domain/limits';
+import { MAX_GOAL_COUNT } from '../../../domain/journal/limits';
 import { EXISTING_TITLE, renderExistingGoalEditor, renderNewGoalEditor } from './renderEditor';
 
 describe('a new goal', () => {

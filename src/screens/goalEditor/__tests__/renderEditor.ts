@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { saveGoal } from '../../../../test/createTestDevice';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { ACHIEVEMENTS } from '../../../content/achievements';
-import { markCelebrated } from '../../../domain/achievements';
+import { markCelebrated } from '../../../domain/progress/achievements';
 
 export const EXISTING_TITLE = 'Learn one mishnah';
 

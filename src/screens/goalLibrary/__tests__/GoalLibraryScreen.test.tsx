@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { withGoal } from '../../../../test/journalBuilders';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
-import { MAX_GOAL_COUNT } from '../../../domain/limits';
-import { listLiveRows } from '../../../domain/rows';
+import { MAX_GOAL_COUNT } from '../../../domain/journal/limits';
+import { listLiveRows } from '../../../domain/journal/rows';
 
 const PACKAGE_TITLE = 'A mindful morning';
 

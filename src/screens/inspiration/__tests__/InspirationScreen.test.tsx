@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { TODAY } from '../../../../test/createTestDevice';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { getDailyQuote } from '../../../domain/dailyQuote';
-import { listDates } from '../../../domain/dates';
+import { listDates } from '../../../domain/calendar/dates';
 
 const DATES = listDates('2027-01-01', '2027-12-31');
 

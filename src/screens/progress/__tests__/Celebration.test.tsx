@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveGoal, TODAY } from '../../../../test/createTestDevice';
 import { renderApp } from '../../../../test/renderApp';
-import { markCelebrated, listUncelebrated } from '../../../domain/achievements';
+import { markCelebrated, listUncelebrated } from '../../../domain/progress/achievements';
 
 const queryCelebration = () => screen.queryByText(/^Achievements? unlocked$/);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createLongHistory } from '../../../../dev/scenarios/histories';
 import { createBackupText, exportText, importText, pickText, readAllValues } from '../../../../test/backupFiles';
 import { launchStores, saveGoal, TODAY } from '../../../../test/createTestDevice';
-import { setDayValue } from '../../../domain/dayTable';
+import { setDayValue } from '../../../domain/journal/dayTable';
 import { LANGUAGES } from '../../../domain/language';
 
 const SEED = 5787;

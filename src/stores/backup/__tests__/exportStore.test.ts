@@ -2,7 +2,7 @@ import { corruptValue, createBackupText, exportText, importText } from '../../..
 import { launchStores, TODAY } from '../../../../test/createTestDevice';
 import { parseBackup } from '../../../domain/backup/parseBackup';
 import { restoreJournal } from '../../../domain/backup/restoreJournal';
-import { getDayPoints, getTotalPoints } from '../../../domain/points';
+import { getDayPoints, getTotalPoints } from '../../../domain/progress/points';
 import { serializeSavedLibrary } from '../../../storage/library/savedLibrary';
 
 async function launchWithBook(megabytes) {

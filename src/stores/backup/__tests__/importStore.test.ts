@@ -1,6 +1,6 @@
 import { corruptValue, createBackupText, importText, pickText, readAllValues } from '../../../../test/backupFiles';
 import { launchStores } from '../../../../test/createTestDevice';
-import { getTotalPoints } from '../../../domain/points';
+import { getTotalPoints } from '../../../domain/progress/points';
 
 describe('pickBackup', () => {
   it('summarizes the file beside the phone', async () => {
