@@ -64,6 +64,8 @@ export class AppDriver {
 
   /** Touches `source`, waits `holdMs`, moves the finger vertically by `distance`, and lifts it. */
   async touchAndDrag(source: Locator, distance: number, holdMs = LONG_PRESS_MS) {
+    // A sortable list ignores a touch that starts before it has measured its rows, in the first frames of a screen.
+    await this.page.waitForTimeout(SETTLE_MS);
     await source.tap({ trial: true });
     const { x, y, width, height } = await source.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
